@@ -1,0 +1,88 @@
+import { z } from 'zod';
+
+import { passwordWrappedKeySchema } from '../crypto/passwordKeys';
+import { createSearchText } from '../search/searchText';
+import { entityFields, idSchema, type RecordType, trashableEntityFields } from '../storage/recordType';
+import { getPlainText, richTextNodeSchema } from './richText';
+
+export const NOTE_COLORS = ['none', 'red', 'orange', 'yellow', 'green', 'blue', 'purple'] as const;
+const SNIPPET_LENGTH = 140;
+
+/** An attachment record id and the Base64 key of its file. */
+export const attachmentReferenceSchema = z.object({ attachmentId: idSchema, key: z.base64() });
+
+export const noteMediaSchema = attachmentReferenceSchema.extend({
+  kind: z.enum(['image', 'video']),
+  mimeType: z.string().regex(/^(image|video)\/[\w.+-]+$/),
+  width: z.number().positive().nullable(),
+  height: z.number().positive().nullable(),
+  /** A small JPEG, stored as an attachment of its own. */
+  thumbnail: attachmentReferenceSchema.nullable(),
+});
+
+export const noteContentSchema = z.object({ document: richTextNodeSchema, media: z.array(noteMediaSchema) });
+
+/** In a locked note, `ciphertext` is the Base64 of the `NoteContent` encrypted under the note key. */
+const noteBodySchema = z.union([
+  z.object({ content: noteContentSchema }),
+  z.object({ ciphertext: z.base64() }),
+]);
+
+const noteLockSchema = z.discriminatedUnion('mode', [
+  z.object({ mode: z.literal('none') }),
+  passwordWrappedKeySchema.extend({ mode: z.literal('password') }),
+  /** `noteKey` is Base64. The record's encryption wraps it under the vault key, which the keystore key wraps. */
+  z.object({ mode: z.literal('biometric'), noteKey: z.base64() }),
+]);
+
+export const noteSchema = z
+  .object({
+    ...trashableEntityFields,
+    title: z.string(),
+    folderId: idSchema.nullable(),
+    color: z.enum(NOTE_COLORS),
+    isPinned: z.boolean(),
+    lock: noteLockSchema,
+    body: noteBodySchema,
+  })
+  .refine((note) => (note.lock.mode === 'none') === 'content' in note.body, { path: ['body'] });
+
+export const noteVersionSchema = z.object({
+  ...entityFields,
+  noteId: idSchema,
+  title: z.string(),
+  body: noteBodySchema,
+});
+
+export type AttachmentReference = z.infer<typeof attachmentReferenceSchema>;
+export type NoteMedia = z.infer<typeof noteMediaSchema>;
+export type NoteContent = z.infer<typeof noteContentSchema>;
+export type Note = z.infer<typeof noteSchema>;
+export type NoteVersion = z.infer<typeof noteVersionSchema>;
+
+export interface NoteSummary extends Omit<Note, 'lock' | 'body'> {
+  lockMode: Note['lock']['mode'];
+  /** Empty for a locked note. */
+  snippet: string;
+  /** Covers the title only. */
+  searchText: string;
+}
+
+export const noteType: RecordType<Note, NoteSummary> = {
+  name: 'note',
+  schema: noteSchema,
+  summaryVersion: 1,
+  summarize: ({ lock, body, ...note }) => ({
+    ...note,
+    lockMode: lock.mode,
+    snippet: 'content' in body ? getPlainText(body.content.document).trim().slice(0, SNIPPET_LENGTH) : '',
+    searchText: createSearchText([note.title]),
+  }),
+};
+
+export const noteVersionType: RecordType<NoteVersion, Pick<NoteVersion, 'id' | 'noteId' | 'createdAt'>> = {
+  name: 'noteVersion',
+  schema: noteVersionSchema,
+  summaryVersion: 1,
+  summarize: ({ id, noteId, createdAt }) => ({ id, noteId, createdAt }),
+};

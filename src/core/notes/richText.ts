@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+const attributesSchema = z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()]));
+
+/** A Tiptap JSON node. A `media` node is a block whose `attrs.attachmentId` names a `NoteMedia`. */
+export const richTextNodeSchema = z.object({
+  type: z.enum([
+    'doc',
+    'paragraph',
+    'heading',
+    'bulletList',
+    'orderedList',
+    'listItem',
+    'taskList',
+    'taskItem',
+    'blockquote',
+    'codeBlock',
+    'horizontalRule',
+    'hardBreak',
+    'media',
+    'text',
+  ]),
+  attrs: attributesSchema.optional(),
+  text: z.string().optional(),
+  marks: z
+    .array(
+      z.object({
+        type: z.enum(['bold', 'italic', 'underline', 'strike', 'code', 'link']),
+        attrs: attributesSchema.optional(),
+      }),
+    )
+    .optional(),
+  get content() {
+    return z.array(richTextNodeSchema).optional();
+  },
+});
+
+export type RichTextNode = z.infer<typeof richTextNodeSchema>;
+
+const TEXT_BLOCK_TYPES: ReadonlySet<RichTextNode['type']> = new Set(['paragraph', 'heading', 'codeBlock']);
+
+/** Returns the text of `node`, with one line per block. */
+export function getPlainText(node: RichTextNode): string {
+  if (node.type === 'hardBreak') return '\n';
+  return (
+    node.text ?? (node.content ?? []).map(getPlainText).join(TEXT_BLOCK_TYPES.has(node.type) ? '' : '\n')
+  );
+}

@@ -1,0 +1,1 @@
+export type DateTimePickerProps = object;

@@ -1,0 +1,3 @@
+export type MediaPort = object;
+
+export type VideoPlayerProps = object;

@@ -1,0 +1,3 @@
+export type ScannerPort = object;
+
+export type ScannerViewProps = object;

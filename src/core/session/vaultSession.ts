@@ -1,0 +1,227 @@
+import { createStore } from 'zustand/vanilla';
+
+import { SerialQueue } from '../async/serialQueue';
+import { AttachmentFiles } from '../attachments/attachmentFiles';
+import { SecretKey, type VaultKey } from '../crypto/secretKey';
+import { BUILT_IN_CATEGORIES, categoryType } from '../entries/category';
+import type { Ports } from '../ports';
+import type { SqlConnection } from '../ports/database';
+import type { LifecycleState } from '../ports/lifecycle';
+import { UnsupportedFormatError } from '../storage/errors';
+import { runMigrations } from '../storage/migrations';
+import { getSetting } from '../storage/settings';
+import { TrashService } from '../trash/trashService';
+import { AutoLock, autoLockTimeoutSetting } from './autoLock';
+import { Credentials } from './credentials';
+import { PasswordReminder } from './passwordReminder';
+import { PasswordThrottle } from './passwordThrottle';
+import { type SessionGuards, UnlockedVault } from './unlockedVault';
+import { VaultMeta } from './vaultMeta';
+
+const RESUME_GRACE_PERIOD_MS = 2000;
+
+/** During `locking`, screens stay mounted behind a cover while they save pending edits. */
+export type SessionStatus =
+  'starting' | 'setup' | 'locked' | 'unlocked' | 'locking' | 'newerFormat' | 'unreadable';
+
+export interface SessionState {
+  status: SessionStatus;
+  /** Non-null while `status` is `unlocked` or `locking`. */
+  vault: UnlockedVault | null;
+  lifecycleState: LifecycleState;
+}
+
+/** The state machine from launch through setup, unlock, lock and wipe. */
+export class VaultSession implements SessionGuards {
+  readonly state = createStore<SessionState>(() => ({
+    status: 'starting',
+    vault: null,
+    lifecycleState: 'active',
+  }));
+  readonly meta = new VaultMeta(() => this.getConnection());
+  readonly autoLock: AutoLock;
+  readonly throttle: PasswordThrottle;
+  readonly credentials: Credentials;
+  private readonly transitionQueue = new SerialQueue();
+  private connection: SqlConnection | null = null;
+
+  constructor(private readonly ports: Ports) {
+    this.autoLock = new AutoLock(ports.clock, () => void this.lockVault());
+    this.throttle = new PasswordThrottle(this.meta, ports.clock);
+    this.credentials = new Credentials(this.meta, this.throttle, this.autoLock, ports);
+    ports.lifecycle.subscribe((lifecycleState) => this.handleLifecycleChange(lifecycleState));
+  }
+
+  /** Opens the database and finishes an interrupted wipe. May be called again after `unreadable`. */
+  startSession(): Promise<void> {
+    return this.transitionQueue.enqueue(async () => {
+      const { fileSystem } = this.ports;
+      await Promise.allSettled([
+        fileSystem.clearDirectory('temporary'),
+        fileSystem.clearDirectory('exports'),
+      ]);
+      try {
+        await this.openDatabase();
+        if (this.meta.getValues().isErasePending) await this.eraseStorage();
+        this.state.setState({ status: await this.readInitialStatus() });
+      } catch (error) {
+        this.state.setState({
+          status: error instanceof UnsupportedFormatError ? 'newerFormat' : 'unreadable',
+        });
+      }
+    });
+  }
+
+  /** The vault exists only once `populateVault` has finished; a failure or a kill leaves the app in setup. */
+  createVault(
+    password: string,
+    populateVault?: (vault: UnlockedVault) => Promise<unknown>,
+  ): Promise<UnlockedVault> {
+    return this.transitionQueue.enqueue(async () => {
+      this.assertStatus('setup');
+      // iOS keychain items outlive an uninstall.
+      await this.ports.keystore.deleteKey();
+      if (this.meta.getValues().isErasePending) await this.eraseVaultData();
+      const key = await SecretKey.generateKey(this.ports.crypto, 'vault');
+      const vault = await UnlockedVault.openVault(this.getConnection(), key, this, this.ports);
+      try {
+        const passwordSlot = await this.credentials.createPasswordSlot(key, password);
+        await this.meta.saveValues({ isErasePending: true });
+        await vault.store.transact((transaction) => {
+          for (const category of BUILT_IN_CATEGORIES) transaction.putRecord(categoryType, category);
+        });
+        await vault.getService(PasswordReminder).restartInterval();
+        await populateVault?.(vault);
+        await this.meta.saveValues({ passwordSlot, isErasePending: false });
+      } catch (error) {
+        await vault.closeVault();
+        throw error;
+      }
+      this.publishVault(vault);
+      return vault;
+    });
+  }
+
+  /** Throws `WrongPasswordError` or `LockoutError`. */
+  unlockWithPassword(password: string): Promise<UnlockedVault> {
+    return this.unlockVault(() => this.credentials.unwrapWithPassword(password), true);
+  }
+
+  /** Throws `BiometricError`. */
+  unlockWithBiometric(promptMessage: string): Promise<UnlockedVault> {
+    return this.unlockVault(() => this.credentials.unwrapWithBiometric(promptMessage), false);
+  }
+
+  lockVault(): Promise<void> {
+    if (this.state.getState().status === 'unlocked') this.state.setState({ status: 'locking' });
+    return this.transitionQueue.enqueue(() => this.closeVault('locked'));
+  }
+
+  /** Erases everything. The caller has verified the master password. */
+  wipeVault(): Promise<void> {
+    return this.transitionQueue.enqueue(async () => {
+      this.assertStatus('unlocked');
+      // This write is the commit point: it removes both wrapped keys, and a later launch finishes the rest.
+      await this.meta.saveValues({ isErasePending: true, passwordSlot: null, biometricSlot: null });
+      await this.closeVault('starting');
+      try {
+        await this.eraseStorage();
+        this.state.setState({ status: 'setup' });
+      } catch {
+        this.state.setState({ status: 'unreadable' });
+      }
+    });
+  }
+
+  private unlockVault(unwrapKey: () => Promise<VaultKey>, isPasswordUnlock: boolean): Promise<UnlockedVault> {
+    return this.transitionQueue.enqueue(async () => {
+      this.assertStatus('locked');
+      const vault = await UnlockedVault.openVault(this.getConnection(), await unwrapKey(), this, this.ports);
+      // Maintenance repeats at every unlock, so a failure needs no report and must not delay the first screen.
+      void Promise.allSettled([
+        isPasswordUnlock && vault.getService(PasswordReminder).restartInterval(),
+        vault
+          .getService(TrashService)
+          .purgeExpiredItems()
+          .then(() => vault.getService(AttachmentFiles).deleteUnreferencedFiles()),
+      ]);
+      this.publishVault(vault);
+      return vault;
+    });
+  }
+
+  private publishVault(vault: UnlockedVault): void {
+    this.state.setState({ status: 'unlocked', vault });
+    // The user may have left the app during key derivation. Android also reports its biometric prompt
+    // as `background` until just after the result, so an immediate lock gets a short grace period.
+    if (this.state.getState().lifecycleState === 'background') {
+      this.autoLock.startCountdown(
+        Math.max(getSetting(vault.store, autoLockTimeoutSetting), RESUME_GRACE_PERIOD_MS),
+      );
+    }
+  }
+
+  private async closeVault(nextStatus: SessionStatus): Promise<void> {
+    const { vault } = this.state.getState();
+    if (!vault) return;
+    this.state.setState({ status: 'locking' });
+    await vault.closeVault(() => this.state.setState({ status: nextStatus, vault: null }));
+    // The next launch repeats a failed deletion.
+    await this.ports.fileSystem.clearDirectory('temporary').catch(() => undefined);
+  }
+
+  private handleLifecycleChange(lifecycleState: LifecycleState): void {
+    const { status, vault } = this.state.getState();
+    // An overdue lock begins before the state change below removes the cover.
+    if (lifecycleState === 'active') this.autoLock.stopCountdown();
+    else void vault?.flushPendingEdits();
+    if (lifecycleState === 'background' && status === 'unlocked' && vault) {
+      this.autoLock.startCountdown(getSetting(vault.store, autoLockTimeoutSetting));
+    }
+    this.state.setState({ lifecycleState });
+  }
+
+  private async openDatabase(): Promise<void> {
+    this.connection ??= await this.ports.database.openDatabase();
+    await runMigrations(this.connection);
+    await this.meta.loadValues();
+  }
+
+  private async readInitialStatus(): Promise<SessionStatus> {
+    if (this.meta.getValues().passwordSlot) return 'locked';
+    // Records without a wrapped key mean damage. Setup would bury them under a new key.
+    const rows = await this.getConnection().queryRows('SELECT id FROM records LIMIT 1');
+    return rows.length === 0 ? 'setup' : 'unreadable';
+  }
+
+  private async eraseVaultData(): Promise<void> {
+    await this.ports.fileSystem.clearDirectory('attachments');
+    await this.getConnection().executeBatch([
+      { sql: 'DELETE FROM records' },
+      { sql: 'DELETE FROM index_pages' },
+    ]);
+  }
+
+  /** Deletes the database last, because it holds `isErasePending`. */
+  private async eraseStorage(): Promise<void> {
+    const { clipboard, database, fileSystem, keystore } = this.ports;
+    await keystore.deleteKey();
+    await clipboard.clearClipboard();
+    for (const directory of ['temporary', 'exports', 'attachments'] as const)
+      await fileSystem.clearDirectory(directory);
+    await this.getConnection().closeDatabase();
+    this.connection = null;
+    await database.deleteDatabase();
+    await this.openDatabase();
+  }
+
+  private getConnection(): SqlConnection {
+    if (!this.connection) throw new Error('connection is null because the database is not open');
+    return this.connection;
+  }
+
+  private assertStatus(expectedStatus: SessionStatus): void {
+    const { status } = this.state.getState();
+    if (status !== expectedStatus) throw new Error(`status must be ${expectedStatus}, got ${status}`);
+  }
+}

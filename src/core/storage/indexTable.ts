@@ -1,0 +1,109 @@
+import { createYielder, splitIntoChunks, type YieldIfDue } from '../async/timeSlicing';
+import { DecryptionError, type VaultKey } from '../crypto/secretKey';
+import type { Bytes } from '../ports/crypto';
+import type { SqlConnection, SqlStatement } from '../ports/database';
+import { type IndexPage, RecordIndex, RecordIndexEditor } from './recordIndex';
+import type { RecordTable } from './recordTable';
+import type { Identified, RecordType } from './recordType';
+
+const CONCURRENT_PAGE_COUNT = 4;
+
+interface PageRow {
+  page: number;
+  ciphertext: Bytes;
+}
+
+interface SerializedPage {
+  summaries: Identified[];
+  damagedIds: string[];
+}
+
+/** Includes `summaryVersion`, so a page of another version fails authentication and is rebuilt. */
+function getAssociatedData(type: RecordType, pageNumber: number): string {
+  return `index_pages/${type.name}/${pageNumber}/${type.summaryVersion}`;
+}
+
+/** Reads, writes and rebuilds the `index_pages` table, which is derived from `records`. */
+export class IndexTable {
+  constructor(
+    private readonly connection: SqlConnection,
+    private readonly key: VaultKey,
+    private readonly records: RecordTable,
+  ) {}
+
+  async loadIndex(type: RecordType): Promise<RecordIndex> {
+    const rows = await this.connection.queryRows<PageRow>(
+      'SELECT page, ciphertext FROM index_pages WHERE type = ?',
+      [type.name],
+    );
+    const pages = new Map<number, IndexPage>();
+    const yieldIfDue = createYielder();
+    for (const chunk of splitIntoChunks(rows, CONCURRENT_PAGE_COUNT)) {
+      await Promise.all(
+        chunk.map(async (row) => {
+          const page = await this.decryptPage(type, row);
+          if (page) pages.set(row.page, page);
+        }),
+      );
+      await yieldIfDue();
+    }
+
+    const index = new RecordIndex(pages);
+    const isComplete =
+      pages.size === rows.length && index.countRecords() === (await this.records.countRows(type));
+    return isComplete ? index : this.rebuildIndex(type, index);
+  }
+
+  async createStatements(type: RecordType, pages: ReadonlyMap<number, IndexPage>, yieldIfDue: YieldIfDue) {
+    const statements: SqlStatement[] = [];
+    for (const [pageNumber, { summaries, damagedIds }] of pages) {
+      const page: SerializedPage = { summaries: [...summaries.values()], damagedIds: [...damagedIds] };
+      const ciphertext = await this.key.encryptJson(page, getAssociatedData(type, pageNumber));
+      statements.push({
+        sql: 'INSERT OR REPLACE INTO index_pages VALUES (?, ?, ?)',
+        parameters: [type.name, pageNumber, ciphertext],
+      });
+      await yieldIfDue();
+    }
+    return statements;
+  }
+
+  private async decryptPage(type: RecordType, row: PageRow): Promise<IndexPage | null> {
+    try {
+      const associatedData = getAssociatedData(type, row.page);
+      const page = (await this.key.decryptJson(row.ciphertext, associatedData)) as SerializedPage;
+      const summaries = new Map<string, Identified>();
+      page.summaries.forEach((summary) => summaries.set(summary.id, summary));
+      return { summaries, damagedIds: new Set(page.damagedIds) };
+    } catch (error) {
+      if (error instanceof DecryptionError) return null;
+      throw error;
+    }
+  }
+
+  private async rebuildIndex(type: RecordType, partialIndex: RecordIndex): Promise<RecordIndex> {
+    const editor = new RecordIndexEditor(partialIndex);
+    const yieldIfDue = createYielder();
+    // Every indexed record counts as damaged until its row decrypts, which also reports missing rows.
+    for (const summary of partialIndex.getSummaries()) editor.markDamaged(summary.id);
+    for await (const batch of this.records.scanRows(type)) {
+      for (const { id, record } of batch) {
+        if (record) editor.setSummary(id, type.summarize(record));
+        else editor.markDamaged(id);
+      }
+      await yieldIfDue();
+    }
+
+    const index = editor.buildIndex();
+    const statements = await this.createStatements(type, index.pages, yieldIfDue);
+    try {
+      await this.connection.executeBatch([
+        { sql: 'DELETE FROM index_pages WHERE type = ?', parameters: [type.name] },
+        ...statements,
+      ]);
+    } catch {
+      // A full disk must not keep the vault closed. The next unlock repeats the rebuild.
+    }
+    return index;
+  }
+}

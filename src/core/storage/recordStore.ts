@@ -1,0 +1,190 @@
+import { SerialQueue } from '../async/serialQueue';
+import { createYielder, splitIntoChunks } from '../async/timeSlicing';
+import type { VaultKey } from '../crypto/secretKey';
+import type { SqlConnection, SqlStatement } from '../ports/database';
+import { DamagedRecordError, InvalidRecordError, VaultLockedError } from './errors';
+import { IndexTable } from './indexTable';
+import { type RecordIndex, RecordIndexEditor } from './recordIndex';
+import { RECORD_BATCH_SIZE, RecordTable, type StoredRecord } from './recordTable';
+import type { Identified, RecordType } from './recordType';
+import { getRequiredRecord, type RecordReader, Transaction } from './transaction';
+
+export interface DamagedRecord {
+  type: RecordType;
+  id: string;
+}
+
+/** Receives the ids that one commit wrote or deleted, by type. The map is empty when damage was found. */
+export type StoreListener = (changedIdsByType: ReadonlyMap<RecordType, readonly string[]>) => void;
+
+function validateRecord(type: RecordType, record: Identified): Identified {
+  const result = type.schema.safeParse(record);
+  if (result.success) return result.data;
+  const fieldPaths = result.error.issues.map((issue) => issue.path.join('.'));
+  throw new InvalidRecordError(type.name, fieldPaths);
+}
+
+/** The encrypted store behind every entity. Summaries are in memory; records are decrypted on demand. */
+export class RecordStore implements RecordReader {
+  private readonly records: RecordTable;
+  private readonly indexTable: IndexTable;
+  private readonly indexes = new Map<RecordType, RecordIndex>();
+  private readonly listeners = new Set<StoreListener>();
+  private readonly writeQueue = new SerialQueue();
+  private isClosed = false;
+
+  constructor(
+    private readonly connection: SqlConnection,
+    key: VaultKey,
+  ) {
+    this.records = new RecordTable(connection, key);
+    this.indexTable = new IndexTable(connection, key, this.records);
+  }
+
+  /** Makes the summaries of `types` available. Must not be awaited inside `transact`. */
+  loadIndexes(types: readonly RecordType[]): Promise<void> {
+    return this.enqueueWrite(async () => {
+      for (const type of types) await this.ensureIndex(type);
+    });
+  }
+
+  /** Unordered. The array keeps its identity until a record of `type` changes. */
+  getSummaries<TRecord extends Identified, TSummary extends Identified>(type: RecordType<TRecord, TSummary>) {
+    return this.getIndex(type).getSummaries() as readonly TSummary[];
+  }
+
+  /** The summary keeps its identity until its record changes. */
+  getSummary<TRecord extends Identified, TSummary extends Identified>(
+    type: RecordType<TRecord, TSummary>,
+    id: string,
+  ) {
+    return this.getIndex(type).getSummary(id) as TSummary | undefined;
+  }
+
+  /** The damage found so far, by reads and index rebuilds. */
+  getDamagedRecords(): DamagedRecord[] {
+    return [...this.indexes].flatMap(([type, index]) => index.getDamagedIds().map((id) => ({ type, id })));
+  }
+
+  async findRecord<TRecord extends Identified>(
+    type: RecordType<TRecord>,
+    id: string,
+  ): Promise<TRecord | null> {
+    this.assertOpen();
+    const stored = await this.records.readRow(type, id);
+    if (!stored) return null;
+    if (stored.record) return stored.record;
+    this.markDamaged(type, id);
+    throw new DamagedRecordError(type.name, id);
+  }
+
+  /** Throws `RecordNotFoundError` or `DamagedRecordError`. */
+  getRecord<TRecord extends Identified>(type: RecordType<TRecord>, id: string): Promise<TRecord> {
+    return getRequiredRecord(this, type, id);
+  }
+
+  /** Yields every record of `type` in batches, releasing the thread between them. */
+  async *scanRecords<TRecord extends Identified>(
+    type: RecordType<TRecord>,
+  ): AsyncGenerator<StoredRecord<TRecord>[]> {
+    this.assertOpen();
+    const yieldIfDue = createYielder();
+    for await (const batch of this.records.scanRows(type)) {
+      for (const { id, record } of batch) if (!record) this.markDamaged(type, id);
+      yield batch;
+      await yieldIfDue();
+    }
+  }
+
+  /**
+   * Runs `operation` with exclusive write access, then commits its records and their index pages in one
+   * SQL transaction. Awaiting a nested `transact` deadlocks.
+   */
+  transact<TResult>(operation: (transaction: Transaction) => TResult | Promise<TResult>): Promise<TResult> {
+    return this.enqueueWrite(async () => {
+      const transaction = new Transaction(this);
+      const result = await operation(transaction);
+      if (transaction.changesByType.size > 0) await this.commitTransaction(transaction);
+      return result;
+    });
+  }
+
+  /** Returns the function that removes `listener`. */
+  subscribe = (listener: StoreListener): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Finishes the queued writes, then drops every summary. */
+  closeStore(): Promise<void> {
+    return this.writeQueue.enqueue(async () => {
+      this.isClosed = true;
+      this.indexes.clear();
+      this.listeners.clear();
+    });
+  }
+
+  private async commitTransaction({ changesByType }: Transaction): Promise<void> {
+    const statements: SqlStatement[] = [];
+    const nextIndexes = new Map<RecordType, RecordIndex>();
+    const yieldIfDue = createYielder();
+
+    for (const [type, changes] of changesByType) {
+      const editor = new RecordIndexEditor(await this.ensureIndex(type));
+      for (const chunk of splitIntoChunks([...changes], RECORD_BATCH_SIZE)) {
+        const pendingStatements = chunk.map(async ([id, record]) => {
+          const validRecord = record && validateRecord(type, record);
+          editor.setSummary(id, validRecord && type.summarize(validRecord));
+          return this.records.createStatement(type, id, validRecord);
+        });
+        statements.push(...(await Promise.all(pendingStatements)));
+        await yieldIfDue();
+      }
+      statements.push(...(await this.indexTable.createStatements(type, editor.changedPages, yieldIfDue)));
+      nextIndexes.set(type, editor.buildIndex());
+    }
+
+    await this.connection.executeBatch(statements);
+    for (const [type, index] of nextIndexes) this.indexes.set(type, index);
+    this.notifyListeners(
+      new Map(Array.from(changesByType, ([type, changes]) => [type, [...changes.keys()]])),
+    );
+  }
+
+  private markDamaged(type: RecordType, id: string): void {
+    const index = this.indexes.get(type);
+    if (!index || index.isDamaged(id)) return;
+    const editor = new RecordIndexEditor(index);
+    editor.markDamaged(id);
+    this.indexes.set(type, editor.buildIndex());
+    this.notifyListeners(new Map());
+  }
+
+  private notifyListeners(changedIdsByType: Parameters<StoreListener>[0]): void {
+    for (const listener of [...this.listeners]) listener(changedIdsByType);
+  }
+
+  private enqueueWrite<TResult>(operation: () => Promise<TResult>): Promise<TResult> {
+    return this.writeQueue.enqueue(() => {
+      this.assertOpen();
+      return operation();
+    });
+  }
+
+  private async ensureIndex(type: RecordType): Promise<RecordIndex> {
+    const index = this.indexes.get(type) ?? (await this.indexTable.loadIndex(type));
+    this.indexes.set(type, index);
+    return index;
+  }
+
+  private getIndex(type: RecordType): RecordIndex {
+    this.assertOpen();
+    const index = this.indexes.get(type);
+    if (!index) throw new Error(`The ${type.name} index was read before loadIndexes`);
+    return index;
+  }
+
+  private assertOpen(): void {
+    if (this.isClosed) throw new VaultLockedError();
+  }
+}

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+export interface Identified {
+  id: string;
+}
+
+/** Describes one kind of record to the generic store. */
+export interface RecordType<
+  TRecord extends Identified = Identified,
+  TSummary extends Identified = Identified,
+> {
+  /** The value of the `type` column. Part of the stored format. */
+  name: string;
+  schema: z.ZodType<TRecord>;
+  /** Increment when the output of `summarize` changes; the index is then rebuilt at the next unlock. */
+  summaryVersion: number;
+  /** Returns what lists need. It stays in memory while the vault is unlocked, so it holds no secret. */
+  summarize(record: TRecord): TSummary;
+}
+
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+
+/** Unix milliseconds, within the range of `Date`. */
+export const timestampSchema = z.int().min(-8.64e15).max(8.64e15);
+
+/** Fields of every user-owned record. Only a user's edit changes `updatedAt`. */
+export const entityFields = { id: idSchema, createdAt: timestampSchema, updatedAt: timestampSchema };
+
+export const trashableEntityFields = { ...entityFields, deletedAt: timestampSchema.nullable() };
+
+/** Returns the `updatedAt` of an edit. It exceeds the previous value even after the clock was set back. */
+export function getNextUpdatedAt(record: { updatedAt: number }, currentTimeMs: number): number {
+  return Math.max(currentTimeMs, record.updatedAt + 1);
+}
