@@ -1,0 +1,25 @@
+import audit from './audit.json';
+import authenticator from './authenticator.json';
+import backup from './backup.json';
+import common from './common.json';
+import notes from './notes.json';
+import passwords from './passwords.json';
+import search from './search.json';
+import settings from './settings.json';
+import tasks from './tasks.json';
+import transfer from './transfer.json';
+import vault from './vault.json';
+
+export default {
+  audit,
+  authenticator,
+  backup,
+  common,
+  notes,
+  passwords,
+  search,
+  settings,
+  tasks,
+  transfer,
+  vault,
+};
