@@ -31,8 +31,13 @@ const noteBodySchema = z.union([
 const noteLockSchema = z.discriminatedUnion('mode', [
   z.object({ mode: z.literal('none') }),
   passwordWrappedKeySchema.extend({ mode: z.literal('password') }),
-  /** `noteKey` is Base64. The record's encryption wraps it under the vault key, which the keystore key wraps. */
-  z.object({ mode: z.literal('biometric'), noteKey: z.base64() }),
+  z.object({
+    mode: z.literal('biometric'),
+    /** The note key under the keystore key. Stale after a new enrolment or on a new phone. */
+    keystoreWrappedKey: z.base64(),
+    /** The second copy of the note key, which the record's encryption keeps under the vault key. */
+    recoveryKey: z.base64(),
+  }),
 ]);
 
 export const noteSchema = z

@@ -3,10 +3,9 @@ import { DecryptionError, KEY_LENGTH, SecretKey, type VaultKey, withKey } from '
 import type { Ports } from '../ports';
 import type { BiometricFailure } from '../ports/keystore';
 import type { AutoLock } from './autoLock';
+import { hasMinimumLength, MIN_MASTER_PASSWORD_LENGTH } from './newPassword';
 import type { PasswordThrottle } from './passwordThrottle';
 import type { VaultMeta } from './vaultMeta';
-
-export const MIN_MASTER_PASSWORD_LENGTH = 10;
 
 const PASSWORD_SLOT_DATA = 'vault_meta/passwordSlot';
 const BIOMETRIC_SLOT_DATA = 'vault_meta/biometricSlot';
@@ -19,11 +18,6 @@ export class BiometricError extends Error {
   }
 }
 
-/** Counts code points, so an emoji is one character. */
-export function isLongEnoughMasterPassword(password: string): boolean {
-  return [...password.normalize('NFC')].length >= MIN_MASTER_PASSWORD_LENGTH;
-}
-
 /** The two wrapped copies of the vault key: under the master password and under the keystore key. */
 export class Credentials {
   constructor(
@@ -34,7 +28,7 @@ export class Credentials {
   ) {}
 
   async createPasswordSlot(vaultKey: VaultKey, password: string) {
-    if (!isLongEnoughMasterPassword(password)) {
+    if (!hasMinimumLength(password, MIN_MASTER_PASSWORD_LENGTH)) {
       throw new RangeError(`password must have at least ${MIN_MASTER_PASSWORD_LENGTH} characters`);
     }
     return wrapKeyWithPassword(this.ports.crypto, vaultKey, password, PASSWORD_SLOT_DATA);
@@ -51,21 +45,16 @@ export class Credentials {
 
   /** Throws `BiometricError`. */
   async unwrapWithBiometric(promptMessage: string): Promise<VaultKey> {
-    const { crypto, keystore } = this.ports;
-    const { biometricSlot } = this.meta.getValues();
-    if (!biometricSlot) throw new BiometricError('invalidated');
+    const { keystoreKey, vaultKey } = await this.releaseBiometricKeys(promptMessage);
+    keystoreKey.destroy();
+    return vaultKey;
+  }
 
-    const result = await this.autoLock.runWithSystemUi(() => keystore.readKey(promptMessage));
-    if (result.status === 'invalidated') return this.rejectAsInvalidated();
-    if (result.status !== 'success') throw new BiometricError(result.status);
-    try {
-      return await withKey(SecretKey.importKey(crypto, 'wrapping', result.keyBytes), (wrappingKey) =>
-        wrappingKey.unwrapKey('vault', biometricSlot, BIOMETRIC_SLOT_DATA),
-      );
-    } catch (error) {
-      if (error instanceof DecryptionError) return this.rejectAsInvalidated();
-      throw error;
-    }
+  /** Shows the prompt and returns the keystore key, which the caller destroys. Throws `BiometricError`. */
+  async releaseKeystoreKey(promptMessage: string): Promise<SecretKey<'wrapping'>> {
+    const { keystoreKey, vaultKey } = await this.releaseBiometricKeys(promptMessage);
+    vaultKey.destroy();
+    return keystoreKey;
   }
 
   async verifyPassword(password: string): Promise<void> {
@@ -98,6 +87,28 @@ export class Credentials {
   async disableBiometric(): Promise<void> {
     await this.meta.saveValues({ biometricSlot: null, isBiometricInvalidated: false });
     await this.ports.keystore.deleteKey();
+  }
+
+  private async releaseBiometricKeys(promptMessage: string) {
+    const { crypto, keystore } = this.ports;
+    const { biometricSlot } = this.meta.getValues();
+    if (!biometricSlot) throw new BiometricError('invalidated');
+
+    const result = await this.autoLock.runWithSystemUi(() => keystore.readKey(promptMessage));
+    if (result.status === 'invalidated') return this.rejectAsInvalidated();
+    if (result.status !== 'success') throw new BiometricError(result.status);
+
+    const keystoreKey = await SecretKey.importKey(crypto, 'wrapping', result.keyBytes);
+    try {
+      return {
+        keystoreKey,
+        vaultKey: await keystoreKey.unwrapKey('vault', biometricSlot, BIOMETRIC_SLOT_DATA),
+      };
+    } catch (error) {
+      keystoreKey.destroy();
+      if (error instanceof DecryptionError) return this.rejectAsInvalidated();
+      throw error;
+    }
   }
 
   private async rejectAsInvalidated(): Promise<never> {

@@ -24,11 +24,17 @@ const RESUME_GRACE_PERIOD_MS = 2000;
 export type SessionStatus =
   'starting' | 'setup' | 'locked' | 'unlocked' | 'locking' | 'newerFormat' | 'unreadable';
 
+type UnlockMethod = 'password' | 'biometric';
+
 export interface SessionState {
   status: SessionStatus;
   /** Non-null while `status` is `unlocked` or `locking`. */
   vault: UnlockedVault | null;
   lifecycleState: LifecycleState;
+  /** How the current or last unlock happened. */
+  unlockMethod: UnlockMethod;
+  /** Why the vault is or was last locked. */
+  lockReason: 'launch' | 'timeout' | 'user';
 }
 
 /** The state machine from launch through setup, unlock, lock and wipe. */
@@ -37,6 +43,8 @@ export class VaultSession implements SessionGuards {
     status: 'starting',
     vault: null,
     lifecycleState: 'active',
+    unlockMethod: 'password',
+    lockReason: 'launch',
   }));
   readonly meta = new VaultMeta(() => this.getConnection());
   readonly autoLock: AutoLock;
@@ -46,7 +54,7 @@ export class VaultSession implements SessionGuards {
   private connection: SqlConnection | null = null;
 
   constructor(private readonly ports: Ports) {
-    this.autoLock = new AutoLock(ports.clock, () => void this.lockVault());
+    this.autoLock = new AutoLock(ports.clock, () => void this.lockVault('timeout'));
     this.throttle = new PasswordThrottle(this.meta, ports.clock);
     this.credentials = new Credentials(this.meta, this.throttle, this.autoLock, ports);
     ports.lifecycle.subscribe((lifecycleState) => this.handleLifecycleChange(lifecycleState));
@@ -97,23 +105,23 @@ export class VaultSession implements SessionGuards {
         await vault.closeVault();
         throw error;
       }
-      this.publishVault(vault);
+      this.publishVault(vault, 'password');
       return vault;
     });
   }
 
   /** Throws `WrongPasswordError` or `LockoutError`. */
   unlockWithPassword(password: string): Promise<UnlockedVault> {
-    return this.unlockVault(() => this.credentials.unwrapWithPassword(password), true);
+    return this.unlockVault(() => this.credentials.unwrapWithPassword(password), 'password');
   }
 
   /** Throws `BiometricError`. */
   unlockWithBiometric(promptMessage: string): Promise<UnlockedVault> {
-    return this.unlockVault(() => this.credentials.unwrapWithBiometric(promptMessage), false);
+    return this.unlockVault(() => this.credentials.unwrapWithBiometric(promptMessage), 'biometric');
   }
 
-  lockVault(): Promise<void> {
-    if (this.state.getState().status === 'unlocked') this.state.setState({ status: 'locking' });
+  lockVault(lockReason: SessionState['lockReason'] = 'user'): Promise<void> {
+    if (this.state.getState().status === 'unlocked') this.state.setState({ status: 'locking', lockReason });
     return this.transitionQueue.enqueue(() => this.closeVault('locked'));
   }
 
@@ -133,25 +141,28 @@ export class VaultSession implements SessionGuards {
     });
   }
 
-  private unlockVault(unwrapKey: () => Promise<VaultKey>, isPasswordUnlock: boolean): Promise<UnlockedVault> {
+  private unlockVault(
+    unwrapKey: () => Promise<VaultKey>,
+    unlockMethod: UnlockMethod,
+  ): Promise<UnlockedVault> {
     return this.transitionQueue.enqueue(async () => {
       this.assertStatus('locked');
       const vault = await UnlockedVault.openVault(this.getConnection(), await unwrapKey(), this, this.ports);
       // Maintenance repeats at every unlock, so a failure needs no report and must not delay the first screen.
       void Promise.allSettled([
-        isPasswordUnlock && vault.getService(PasswordReminder).restartInterval(),
+        unlockMethod === 'password' && vault.getService(PasswordReminder).restartInterval(),
         vault
           .getService(TrashService)
           .purgeExpiredItems()
           .then(() => vault.getService(AttachmentFiles).deleteUnreferencedFiles()),
       ]);
-      this.publishVault(vault);
+      this.publishVault(vault, unlockMethod);
       return vault;
     });
   }
 
-  private publishVault(vault: UnlockedVault): void {
-    this.state.setState({ status: 'unlocked', vault });
+  private publishVault(vault: UnlockedVault, unlockMethod: UnlockMethod): void {
+    this.state.setState({ status: 'unlocked', vault, unlockMethod });
     // The user may have left the app during key derivation. Android also reports its biometric prompt
     // as `background` until just after the result, so an immediate lock gets a short grace period.
     if (this.state.getState().lifecycleState === 'background') {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { RecordStore } from './recordStore';
 import type { RecordType } from './recordType';
 
 const draftSchema = z.object({
@@ -17,3 +18,29 @@ export const draftType: RecordType<Draft> = {
   summaryVersion: 1,
   summarize: ({ id }) => ({ id }),
 };
+
+export class DraftService {
+  private readonly store: RecordStore;
+
+  constructor(vault: { store: RecordStore }) {
+    this.store = vault.store;
+  }
+
+  getDraftHrefs(): string[] {
+    return this.store.getSummaries(draftType).map(({ id }) => id);
+  }
+
+  async findDraft(href: string): Promise<Draft['values'] | null> {
+    return (await this.store.findRecord(draftType, href))?.values ?? null;
+  }
+
+  saveDraft(href: string, values: Draft['values']): Promise<void> {
+    return this.store.transact((transaction) => transaction.putRecord(draftType, { id: href, values }));
+  }
+
+  deleteDraft(href: string): Promise<void> {
+    return this.store.transact((transaction) => {
+      if (this.store.getSummary(draftType, href)) transaction.deleteRecord(draftType, href);
+    });
+  }
+}

@@ -1,0 +1,5 @@
+import type { PreviewProps } from './previewProps';
+
+export function MediaControls(props: PreviewProps) {
+  return null;
+}

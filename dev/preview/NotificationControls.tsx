@@ -1,0 +1,5 @@
+import type { PreviewProps } from './previewProps';
+
+export function NotificationControls(props: PreviewProps) {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { StandIns } from '../standIns';
+
+export function connectBrowserMedia(standIns: StandIns): void {}

@@ -1,0 +1,4 @@
+import type { UnlockedVault } from '../../src/core/session/unlockedVault';
+import type { StandIns } from '../standIns';
+
+export async function addSampleEntries(vault: UnlockedVault, standIns: StandIns): Promise<void> {}

@@ -1,0 +1,3 @@
+export function NativeVideoPlayer() {
+  return null;
+}

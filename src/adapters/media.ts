@@ -1,0 +1,5 @@
+import type { MediaPort } from '../core/ports/media';
+
+export function createMediaAdapter(): MediaPort {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NotificationsPort } from '../core/ports/notifications';
+
+export function createNotificationsAdapter(): NotificationsPort {
+  return {};
+}

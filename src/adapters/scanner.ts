@@ -1,0 +1,5 @@
+import type { ScannerPort } from '../core/ports/scanner';
+
+export function createScannerAdapter(): ScannerPort {
+  return {};
+}

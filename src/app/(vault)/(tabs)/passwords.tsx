@@ -1,0 +1,1 @@
+export { PasswordsScreen as default } from '../../../features/passwords/PasswordsScreen';

@@ -1,0 +1,3 @@
+export { VaultLayout as default } from '../../features/shell/VaultLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

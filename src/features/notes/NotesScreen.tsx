@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../ui/Screen';
+import { TabHeader } from '../shell/headers';
+
+export function NotesScreen() {
+  const { t } = useTranslation();
+  return <Screen header={<TabHeader title={t('common.tabs.notes')} />} />;
+}

@@ -1,0 +1,3 @@
+export function TestRichTextEditor() {
+  return null;
+}

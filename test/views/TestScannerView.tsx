@@ -1,0 +1,3 @@
+export function TestScannerView() {
+  return null;
+}
