@@ -2,6 +2,7 @@ import audit from './audit.json';
 import authenticator from './authenticator.json';
 import backup from './backup.json';
 import common from './common.json';
+import exportText from './export.json';
 import notes from './notes.json';
 import passwords from './passwords.json';
 import search from './search.json';
@@ -15,6 +16,7 @@ export default {
   authenticator,
   backup,
   common,
+  export: exportText,
   notes,
   passwords,
   search,
