@@ -1,0 +1,30 @@
+export type RefusalReason =
+  | 'empty'
+  | 'unknownFormat'
+  | 'notUtf8'
+  /** Truncated, or not valid in its own format. */
+  | 'damaged'
+  | 'fileTooLarge'
+  | 'unzippedTooLarge'
+  | 'tooManyItems'
+  | 'nestingTooDeep'
+  | 'kdfTooExpensive'
+  /** A cipher, a key file or an account-bound key that the app cannot use. */
+  | 'unsupportedEncryption'
+  | 'unsupportedVersion'
+  /** The file is one part of an export whose other parts are missing. */
+  | 'incomplete'
+  | 'passwordRequired'
+  | 'columnsRequired';
+
+/** Refuses a whole file. `detail` is technical English and never contains the file's content. */
+export class ImportError extends Error {
+  override name = 'ImportError';
+
+  constructor(
+    readonly reason: RefusalReason,
+    detail: string,
+  ) {
+    super(`${reason}: ${detail}`);
+  }
+}

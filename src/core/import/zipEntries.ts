@@ -1,0 +1,64 @@
+import { type UnzipFileFilter, unzipSync } from 'fflate';
+
+import type { ByteCodec, Bytes } from '../ports/crypto';
+import { ImportError } from './importError';
+import { assertWithinLimit } from './limits';
+
+const BATCH_SIZE_BYTES = 1024 * 1024;
+const LOCAL_HEADER_FLAGS_OFFSET = 6;
+const SYSTEM_FILE_PATTERN = /(^|\/)(__MACOSX\/|\.DS_Store$|Thumbs\.db$)/;
+
+export interface ZipEntry {
+  /** Separated by `/`. Never use it as a path on the device. */
+  path: string;
+  sizeBytes: number;
+  /** Inflates on every call. Throws `ImportError`. */
+  readBytes(): Bytes;
+}
+
+export function isZipFile(bytes: Bytes): boolean {
+  return bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 3 || bytes[2] === 5);
+}
+
+/** Lists the files of a zip archive without inflating them. */
+export function listZipEntries(bytes: Bytes, codec: ByteCodec): ZipEntry[] {
+  if (bytes[2] === 3 && (bytes[LOCAL_HEADER_FLAGS_OFFSET] ?? 0) & 1) {
+    throw new ImportError('unsupportedEncryption', 'the zip file is encrypted');
+  }
+
+  function unzipFiles(filter: UnzipFileFilter) {
+    try {
+      return unzipSync(bytes, { filter, filenameDecoder: (name) => codec.decodeUtf8(name as Bytes) });
+    } catch (error) {
+      throw error instanceof ImportError ? error : new ImportError('damaged', 'the zip file is invalid');
+    }
+  }
+
+  // Every unzipSync call scans the whole central directory, so adjacent small entries inflate together.
+  let batch = { names: new Set<string>(), sizeBytes: 0 };
+  let inflated: { names: Set<string>; files: Record<string, Uint8Array> } | null = null;
+  function readEntry(name: string, names: Set<string>): Bytes {
+    if (inflated?.names !== names) inflated = { names, files: unzipFiles((file) => names.has(file.name)) };
+    return inflated.files[name] as Bytes;
+  }
+
+  const entries: ZipEntry[] = [];
+  let entryCount = 0;
+  let totalSizeBytes = 0;
+  unzipFiles(({ name, size, originalSize }) => {
+    entryCount += 1;
+    totalSizeBytes += Math.max(size, originalSize);
+    assertWithinLimit('itemCount', entryCount);
+    assertWithinLimit('unzippedSizeBytes', totalSizeBytes);
+
+    const path = name.replaceAll('\\', '/').normalize('NFC');
+    if (path.endsWith('/') || SYSTEM_FILE_PATTERN.test(path)) return false;
+    if (batch.sizeBytes + originalSize > BATCH_SIZE_BYTES) batch = { names: new Set(), sizeBytes: 0 };
+    const { names } = batch;
+    names.add(name);
+    batch.sizeBytes += originalSize;
+    entries.push({ path, sizeBytes: originalSize, readBytes: () => readEntry(name, names) });
+    return false;
+  });
+  return entries;
+}
