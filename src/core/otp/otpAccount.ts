@@ -4,6 +4,7 @@ import { createSearchText } from '../search/searchText';
 import { type RecordType, trashableEntityFields } from '../storage/recordType';
 
 export const OTP_ALGORITHMS = ['SHA1', 'SHA256', 'SHA512'] as const;
+export const OTP_DIGIT_COUNTS: readonly number[] = [6, 8];
 
 /** Everything that an `otpauth://totp` link carries. */
 export const otpParametersSchema = z.object({
