@@ -31,7 +31,7 @@ export function createSearchText(fields: readonly string[]): string {
 }
 
 export function parseSearchTerms(query: string): string[] {
-  return normalizeText(query).split(/\s+/).filter(Boolean);
+  return [...new Set(normalizeText(query).split(/\s+/))].filter(Boolean);
 }
 
 /** Keeps the items whose `searchText` contains every term, in their original order. */
@@ -73,8 +73,10 @@ export function findMatchRanges(text: string, terms: readonly string[]): MatchRa
       index >= 0;
       index = normalizedText.indexOf(term, index + term.length)
     ) {
-      const start = sourceOffsets[index] ?? 0;
-      ranges.push({ start, end: Math.max(sourceOffsets[index + term.length] ?? text.length, start + 1) });
+      // A term can end inside the expansion of one character, such as the first `s` of `ß`.
+      let endIndex = index + term.length;
+      while (sourceOffsets[endIndex] === sourceOffsets[endIndex - 1]) endIndex += 1;
+      ranges.push({ start: sourceOffsets[index] ?? 0, end: sourceOffsets[endIndex] ?? text.length });
     }
   }
   return mergeRanges(ranges);
