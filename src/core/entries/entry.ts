@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { createSearchText, normalizeText } from '../search/searchText';
 import { idSchema, type RecordType, timestampSchema, trashableEntityFields } from '../storage/recordType';
+import { getLastCardDigits } from './cardNumber';
+import { getHostname } from './website';
 
 export const customFieldSchema = z.object({ name: z.string(), value: z.string(), isHidden: z.boolean() });
 
@@ -57,6 +59,8 @@ export const identitySchema = z.object({
   expiryDate: z.iso.date().nullable(),
 });
 
+export const ENTRY_TYPES = ['login', 'card', 'identity'] as const;
+
 export const entrySchema = z.discriminatedUnion('type', [loginSchema, cardSchema, identitySchema]);
 
 export type CustomField = z.infer<typeof customFieldSchema>;
@@ -78,14 +82,49 @@ export interface EntrySummary {
   deletedAt: number | null;
   /** Logins only. */
   otpAccountId?: string;
+  /** Logins only. */
+  hostname?: string;
+  /** The field that the row's copy button copies. Absent when the entry has none. */
+  primaryField?: CopyableField;
+}
+
+export type CopyableField =
+  'password' | 'username' | 'number' | 'securityCode' | 'holder' | 'documentNumber' | 'fullName';
+
+function listFields(entry: Entry): { field: CopyableField; value: string }[] {
+  switch (entry.type) {
+    case 'login':
+      return [
+        { field: 'password', value: entry.password },
+        { field: 'username', value: entry.username },
+      ];
+    case 'card':
+      return [
+        { field: 'number', value: entry.number },
+        { field: 'securityCode', value: entry.securityCode },
+        { field: 'holder', value: entry.holder },
+      ];
+    case 'identity':
+      return [
+        { field: 'documentNumber', value: entry.documentNumber },
+        { field: 'fullName', value: entry.fullName },
+      ];
+  }
+}
+
+/** The non-empty fields that can be copied without opening the entry, most useful first. */
+export function getCopyableFields(entry: Entry) {
+  return listFields(entry).filter(({ value }) => value !== '');
 }
 
 function getSubtitle(entry: Entry): string {
   switch (entry.type) {
     case 'login':
       return entry.username;
-    case 'card':
-      return [entry.brand, entry.number && `•••• ${entry.number.slice(-4)}`].filter(Boolean).join(' ');
+    case 'card': {
+      const lastDigits = getLastCardDigits(entry.number);
+      return [entry.brand, lastDigits && `•••• ${lastDigits}`].filter(Boolean).join(' ');
+    }
     case 'identity':
       return entry.fullName;
   }
@@ -94,10 +133,11 @@ function getSubtitle(entry: Entry): string {
 export const entryType: RecordType<Entry, EntrySummary> = {
   name: 'entry',
   schema: entrySchema,
-  summaryVersion: 1,
+  summaryVersion: 2,
   summarize(entry) {
     const { id, type, title, categoryId, isFavorite, updatedAt, deletedAt } = entry;
     const subtitle = getSubtitle(entry);
+    const hostname = entry.type === 'login' ? getHostname(entry.url) : '';
     return {
       id,
       type,
@@ -106,10 +146,12 @@ export const entryType: RecordType<Entry, EntrySummary> = {
       categoryId,
       isFavorite,
       sortKey: normalizeText(title),
-      searchText: createSearchText([title, subtitle, entry.type === 'login' ? entry.url : '']),
+      searchText: createSearchText([title, subtitle, hostname]),
       updatedAt,
       deletedAt,
       otpAccountId: (entry.type === 'login' && entry.otpAccountId) || undefined,
+      hostname: hostname || undefined,
+      primaryField: getCopyableFields(entry)[0]?.field,
     };
   },
 };
