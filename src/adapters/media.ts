@@ -1,5 +1,116 @@
-import type { MediaPort } from '../core/ports/media';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  type ImagePickerAsset,
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+import { createVideoPlayer } from 'expo-video';
+
+import type { MediaFile, MediaPickResult, MediaPort } from '../core/ports/media';
+
+const MAX_SELECTION_COUNT = 20;
+const IMAGE_QUALITY = 0.92;
+const THUMBNAIL_QUALITY = 0.7;
+
+interface RenderOptions {
+  format: SaveFormat;
+  compress: number;
+  size?: { width: number } | { height: number };
+}
+
+/** The picker reports an unknown dimension as 0 or -1. */
+function convertDimension(pixelCount: number): number | null {
+  return pixelCount > 0 ? pixelCount : null;
+}
+
+function convertAsset({ uri, type, mimeType, width, height }: ImagePickerAsset): MediaFile {
+  const kind = type === 'video' || mimeType?.startsWith('video/') ? 'video' : 'image';
+  return {
+    uri,
+    kind,
+    mimeType: mimeType ?? (kind === 'video' ? 'video/mp4' : 'image/jpeg'),
+    width: convertDimension(width),
+    height: convertDimension(height),
+  };
+}
+
+function convertResult({ assets }: ImagePickerResult): MediaPickResult {
+  return { status: 'finished', files: (assets ?? []).map(convertAsset) };
+}
+
+/** Saving encodes the decoded bitmap, so no metadata of `source` reaches the new file. */
+async function renderImage(
+  source: Parameters<typeof ImageManipulator.manipulate>[0],
+  { format, compress, size }: RenderOptions,
+): Promise<MediaFile> {
+  const context = ImageManipulator.manipulate(source);
+  try {
+    if (size) context.resize(size);
+    const image = await context.renderAsync();
+    const { uri, width, height } = await image.saveAsync({ format, compress }).finally(() => image.release());
+    return { uri, width, height, kind: 'image', mimeType: `image/${format}` };
+  } finally {
+    context.release();
+  }
+}
+
+function getThumbnailSize({ width, height }: MediaFile, maxSize: number): RenderOptions['size'] {
+  if (width === null || height === null) return { width: maxSize };
+  if (Math.max(width, height) <= maxSize) return undefined;
+  return width >= height ? { width: maxSize } : { height: maxSize };
+}
+
+async function createVideoThumbnail(uri: string, maxSize: number): Promise<MediaFile> {
+  const player = createVideoPlayer(null);
+  try {
+    // iOS returns no thumbnails until the player holds the item.
+    await player.replaceAsync(uri);
+    const [frame] = await player.generateThumbnailsAsync([0], { maxWidth: maxSize, maxHeight: maxSize });
+    if (!frame) throw new Error('generateThumbnailsAsync returned no frame');
+    return await renderImage(frame, { format: SaveFormat.JPEG, compress: THUMBNAIL_QUALITY }).finally(() =>
+      frame.release(),
+    );
+  } finally {
+    player.release();
+  }
+}
 
 export function createMediaAdapter(): MediaPort {
-  return {};
+  return {
+    async pickMedia(source) {
+      // The system photo picker needs no permission.
+      if (source === 'library') {
+        return convertResult(
+          await launchImageLibraryAsync({
+            mediaTypes: ['images', 'videos'],
+            allowsMultipleSelection: true,
+            selectionLimit: MAX_SELECTION_COUNT,
+            quality: 1,
+            preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+          }),
+        );
+      }
+      if (!(await requestCameraPermissionsAsync()).granted) return { status: 'cameraDenied' };
+      const mediaType = source === 'videoCamera' ? 'videos' : 'images';
+      return convertResult(await launchCameraAsync({ mediaTypes: [mediaType], quality: 1 }));
+    },
+
+    reencodeImage: ({ uri, mimeType }) =>
+      renderImage(uri, {
+        format: mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG,
+        compress: IMAGE_QUALITY,
+      }),
+
+    createThumbnail: (file, maxSize) =>
+      file.kind === 'video'
+        ? createVideoThumbnail(file.uri, maxSize)
+        : renderImage(file.uri, {
+            format: SaveFormat.JPEG,
+            compress: THUMBNAIL_QUALITY,
+            size: getThumbnailSize(file, maxSize),
+          }),
+  };
 }

@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { passwordWrappedKeySchema } from '../crypto/passwordKeys';
 import { createSearchText } from '../search/searchText';
 import { entityFields, idSchema, type RecordType, trashableEntityFields } from '../storage/recordType';
-import { getPlainText, richTextNodeSchema } from './richText';
+import { getPlainText, type RichTextNode, richTextNodeSchema } from './richText';
 
 export const NOTE_COLORS = ['none', 'red', 'orange', 'yellow', 'green', 'blue', 'purple'] as const;
+export const MAX_NOTE_TITLE_LENGTH = 500;
 const SNIPPET_LENGTH = 140;
 
 /** An attachment record id and the Base64 key of its file. */
@@ -62,15 +63,34 @@ export const noteVersionSchema = z.object({
 export type AttachmentReference = z.infer<typeof attachmentReferenceSchema>;
 export type NoteMedia = z.infer<typeof noteMediaSchema>;
 export type NoteContent = z.infer<typeof noteContentSchema>;
+export type NoteBody = z.infer<typeof noteBodySchema>;
+export type NoteLock = z.infer<typeof noteLockSchema>;
+export type NoteColor = (typeof NOTE_COLORS)[number];
 export type Note = z.infer<typeof noteSchema>;
 export type NoteVersion = z.infer<typeof noteVersionSchema>;
 
 export interface NoteSummary extends Omit<Note, 'lock' | 'body'> {
-  lockMode: Note['lock']['mode'];
+  lockMode: NoteLock['mode'];
   /** Empty for a locked note. */
   snippet: string;
+  /** The attachment id of the first picture or video. Null for a locked note. */
+  coverId: string | null;
   /** Covers the title only. */
   searchText: string;
+}
+
+function createSnippet(document: RichTextNode): string {
+  // The slice may end in the first half of a surrogate pair.
+  return getPlainText(document)
+    .replace(/\n\s+/g, '\n')
+    .trim()
+    .slice(0, SNIPPET_LENGTH)
+    .replace(/[\ud800-\udbff]$/, '');
+}
+
+/** Orders pinned notes first, then the most recently edited. */
+export function compareNotes(first: NoteSummary, second: NoteSummary): number {
+  return Number(second.isPinned) - Number(first.isPinned) || second.updatedAt - first.updatedAt;
 }
 
 export const noteType: RecordType<Note, NoteSummary> = {
@@ -80,7 +100,8 @@ export const noteType: RecordType<Note, NoteSummary> = {
   summarize: ({ lock, body, ...note }) => ({
     ...note,
     lockMode: lock.mode,
-    snippet: 'content' in body ? getPlainText(body.content.document).trim().slice(0, SNIPPET_LENGTH) : '',
+    snippet: 'content' in body ? createSnippet(body.content.document) : '',
+    coverId: 'content' in body ? (body.content.media[0]?.attachmentId ?? null) : null,
     searchText: createSearchText([note.title]),
   }),
 };

@@ -46,3 +46,13 @@ export function getPlainText(node: RichTextNode): string {
     node.text ?? (node.content ?? []).map(getPlainText).join(TEXT_BLOCK_TYPES.has(node.type) ? '' : '\n')
   );
 }
+
+/** Returns the attachment ids of the `media` nodes, in document order. */
+export function getMediaIds(node: RichTextNode): string[] {
+  if (node.type === 'media') return [String(node.attrs?.attachmentId)];
+  return TEXT_BLOCK_TYPES.has(node.type) ? [] : (node.content ?? []).flatMap(getMediaIds);
+}
+
+export function createMediaNode(attachmentId: string): RichTextNode {
+  return { type: 'media', attrs: { attachmentId } };
+}
