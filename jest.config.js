@@ -13,6 +13,7 @@ const TRANSFORMED_PACKAGES = [
   '@scure',
   'uuid',
   'uqr',
+  'yaml',
   'pbf',
   'marked',
   'htmlparser2',

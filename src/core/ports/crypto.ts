@@ -23,7 +23,7 @@ export interface ByteCodec {
   encodeBase64(bytes: Bytes): string;
   /** Throws on a character outside the Base64 alphabet. */
   decodeBase64(text: string): Bytes;
-  /** Replaces invalid sequences with U+FFFD. */
+  /** `bytes` must be valid UTF-8; hosts differ on invalid sequences. */
   decodeUtf8(bytes: Bytes): string;
 }
 
