@@ -70,7 +70,9 @@ export class VaultSession implements SessionGuards {
       ]);
       try {
         await this.openDatabase();
-        if (this.meta.getValues().isErasePending) await this.eraseStorage();
+        // Both conditions are required, so one damaged value cannot erase a vault.
+        const { isErasePending, passwordSlot } = this.meta.getValues();
+        if (isErasePending && !passwordSlot) await this.eraseStorage();
         this.state.setState({ status: await this.readInitialStatus() });
       } catch (error) {
         this.state.setState({
