@@ -8,7 +8,9 @@ import { createDocumentsAdapter } from './documents';
 jest.mock('expo-file-system', () => require('../../test/expoFileSystemMock'));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('../../modules/secure-notes', () => ({ secureNotesModule: { deletePickerInbox: jest.fn() } }));
+jest.mock('../../modules/secure-notes', () => ({
+  secureNotesModule: { deleteSystemPickerCopies: jest.fn() },
+}));
 
 function createAdapterOn(platform) {
   jest.replaceProperty(Platform, 'OS', platform);

@@ -31,7 +31,7 @@ export function createDocumentsAdapter(): DocumentsPort {
         multiple: allowsMultiple,
         copyToCacheDirectory: true,
       });
-      await secureNotesModule.deletePickerInbox();
+      await secureNotesModule.deleteSystemPickerCopies();
       return (assets ?? []).map(({ uri, name }) => ({ uri, name, sizeBytes: new File(uri).size }));
     },
     shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),

@@ -3,7 +3,9 @@ import { existingUris, openFile } from '../../test/expoFileSystemMock';
 import { createFileSystemAdapter } from './fileSystem';
 
 jest.mock('expo-file-system', () => require('../../test/expoFileSystemMock'));
-jest.mock('../../modules/secure-notes', () => ({ secureNotesModule: { deletePickerInbox: jest.fn() } }));
+jest.mock('../../modules/secure-notes', () => ({
+  secureNotesModule: { deleteSystemPickerCopies: jest.fn() },
+}));
 
 const fileSystem = createFileSystemAdapter();
 
@@ -45,5 +47,5 @@ test('clearing the temporary directory deletes every picker copy and keeps expor
     existingUris.add(`file:///cache/${name}`);
   await fileSystem.clearDirectory('temporary');
   expect([...existingUris]).toEqual(['file:///cache/exports']);
-  expect(secureNotesModule.deletePickerInbox).toHaveBeenCalled();
+  expect(secureNotesModule.deleteSystemPickerCopies).toHaveBeenCalled();
 });

@@ -52,7 +52,7 @@ export function createFileSystemAdapter(): FileSystemPort {
       deleteIfPresent(getDirectory(name));
       if (name !== 'temporary') return;
       for (const cacheName of LIBRARY_CACHE_NAMES) deleteIfPresent(new Directory(Paths.cache, cacheName));
-      await secureNotesModule.deletePickerInbox();
+      await secureNotesModule.deleteSystemPickerCopies();
     },
   };
 }
