@@ -35,7 +35,9 @@ function describeItem(item: ImportedItem): object {
     }
     case 'note': {
       const { document, media, ...fields } = item;
-      return { ...fields, body: getPlainText(document), mediaCount: media.length };
+      const note = { ...fields, body: getPlainText(document), mediaCount: media.length };
+      // The app lacks this item's type; the preview offers to keep it as a note.
+      return item.isConverted ? { ...note, kind: 'unsupported', reason: 'itemType' } : note;
     }
     case 'otpAccount':
       return {

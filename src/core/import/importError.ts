@@ -4,6 +4,8 @@ export type RefusalReason =
   | 'notUtf8'
   /** Truncated, or not valid in its own format. */
   | 'damaged'
+  /** A quoted CSV cell is not closed properly, so the cells after it are ambiguous. */
+  | 'unbalancedQuotes'
   | 'fileTooLarge'
   | 'unzippedTooLarge'
   | 'tooManyItems'
@@ -24,6 +26,7 @@ export class ImportError extends Error {
   constructor(
     readonly reason: RefusalReason,
     detail: string,
+    readonly lineNumber?: number,
   ) {
     super(`${reason}: ${detail}`);
   }

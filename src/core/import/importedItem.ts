@@ -46,6 +46,7 @@ export type UnsupportedReason =
   | 'attachment'
   | 'attachmentTooLarge'
   | 'encryptedContent'
+  | 'browserAccount'
   | 'invalidRecord';
 
 export interface UnsupportedItem {
