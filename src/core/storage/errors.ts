@@ -9,6 +9,12 @@ export class DamagedRecordError extends Error {
   }
 }
 
+/** A `catch` handler that turns a damaged record into null and rethrows every other error. */
+export function ignoreDamage(error: unknown): null {
+  if (error instanceof DamagedRecordError) return null;
+  throw error;
+}
+
 export class RecordNotFoundError extends Error {
   override name = 'RecordNotFoundError';
 

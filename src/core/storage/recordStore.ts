@@ -17,6 +17,13 @@ export interface DamagedRecord {
 /** Receives the ids that one commit wrote or deleted, by type. The map is empty when damage was found. */
 export type StoreListener = (changedIdsByType: ReadonlyMap<RecordType, readonly string[]>) => void;
 
+export interface CommitOptions {
+  /** Aborting it before the SQL transaction starts leaves the store unchanged. */
+  signal?: AbortSignal;
+  /** Receives the fraction of the records that are encrypted, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
 function validateRecord(type: RecordType, record: Identified): Identified {
   const result = type.schema.safeParse(record);
   if (result.success) return result.data;
@@ -100,11 +107,14 @@ export class RecordStore implements RecordReader {
    * Runs `operation` with exclusive write access, then commits its records and their index pages in one
    * SQL transaction. Awaiting a nested `transact` deadlocks.
    */
-  transact<TResult>(operation: (transaction: Transaction) => TResult | Promise<TResult>): Promise<TResult> {
+  transact<TResult>(
+    operation: (transaction: Transaction) => TResult | Promise<TResult>,
+    options: CommitOptions = {},
+  ): Promise<TResult> {
     return this.enqueueWrite(async () => {
       const transaction = new Transaction(this);
       const result = await operation(transaction);
-      if (transaction.changesByType.size > 0) await this.commitTransaction(transaction);
+      if (transaction.changesByType.size > 0) await this.commitTransaction(transaction, options);
       return result;
     });
   }
@@ -124,10 +134,15 @@ export class RecordStore implements RecordReader {
     });
   }
 
-  private async commitTransaction({ changesByType }: Transaction): Promise<void> {
+  private async commitTransaction(
+    { changesByType }: Transaction,
+    { signal, onProgress }: CommitOptions,
+  ): Promise<void> {
     const statements: SqlStatement[] = [];
     const nextIndexes = new Map<RecordType, RecordIndex>();
-    const yieldIfDue = createYielder();
+    const yieldIfDue = createYielder(signal);
+    const changeCount = [...changesByType.values()].reduce((count, changes) => count + changes.size, 0);
+    let encryptedCount = 0;
 
     for (const [type, changes] of changesByType) {
       const editor = new RecordIndexEditor(await this.ensureIndex(type));
@@ -138,6 +153,8 @@ export class RecordStore implements RecordReader {
           return this.records.createStatement(type, id, validRecord);
         });
         statements.push(...(await Promise.all(pendingStatements)));
+        encryptedCount += chunk.length;
+        onProgress?.(encryptedCount / changeCount);
         await yieldIfDue();
       }
       statements.push(...(await this.indexTable.createStatements(type, editor.changedPages, yieldIfDue)));

@@ -7,7 +7,7 @@ import { noteType, noteVersionType } from '../notes/note';
 import { otpAccountType } from '../otp/otpAccount';
 import type { Ports } from '../ports';
 import type { UnlockedVault } from '../session/unlockedVault';
-import { DamagedRecordError } from '../storage/errors';
+import { ignoreDamage } from '../storage/errors';
 import { getNextUpdatedAt, type RecordType } from '../storage/recordType';
 import { defineSetting, getSetting, putSetting } from '../storage/settings';
 import type { Transaction } from '../storage/transaction';
@@ -33,10 +33,6 @@ const TYPE_BY_KIND: Record<TrashKind, RecordType<Trashable, Trashable>> = {
 
 /** The items that the previous unlock found expired, as `kind/id/deletedAt`. */
 const expiredItemsSetting = defineSetting('expiredTrashItems', z.array(z.string()), []);
-
-function ignoreDamage(error: unknown): void {
-  if (!(error instanceof DamagedRecordError)) throw error;
-}
 
 export class TrashService {
   constructor(
