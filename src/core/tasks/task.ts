@@ -5,6 +5,8 @@ import { idSchema, type RecordType, timestampSchema, trashableEntityFields } fro
 
 export const MAX_TASK_TITLE_LENGTH = 200;
 
+export const REPEAT_RULES = ['none', 'daily', 'weekly'] as const;
+
 export const taskSchema = z.object({
   ...trashableEntityFields,
   title: z.string().min(1).max(MAX_TASK_TITLE_LENGTH),
@@ -12,13 +14,26 @@ export const taskSchema = z.object({
   noteId: idSchema.nullable(),
   dueAt: timestampSchema.nullable(),
   reminderOffsetMinutes: z.int().nonnegative().nullable(),
-  repeat: z.enum(['none', 'daily', 'weekly']),
+  repeat: z.enum(REPEAT_RULES),
   /** Null while the task is open. */
   completedAt: timestampSchema.nullable(),
+  /**
+   * The local date and time, `YYYY-MM-DDTHH:mm`, from which a repeat advances. Unlike `dueAt`, it is
+   * unaffected by a daylight-saving gap or a change of time zone. When absent, `dueAt` supplies it.
+   */
+  wallClockDue: z.iso.datetime({ local: true, precision: -1 }).length(16).optional(),
+  /** The occurrence that completing this repeating task created. */
+  nextTaskId: idSchema.optional(),
+  /** Identifies the card or document expiry that this task announces. */
+  expiryKey: z.string().max(100).optional(),
 });
 
 export type Task = z.infer<typeof taskSchema>;
 export type TaskSummary = Omit<Task, 'details'> & { searchText: string };
+
+export function isTaskOpen(task: Pick<Task, 'completedAt' | 'deletedAt'>): boolean {
+  return task.completedAt === null && task.deletedAt === null;
+}
 
 export const taskType: RecordType<Task, TaskSummary> = {
   name: 'task',
