@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { estimateStrength, type StrengthScore } from '../../core/passwords/strength';
 import { StrengthBar } from '../../ui/StrengthBar';
 
-const ESTIMATE_DELAY_MS = 150;
+export const ESTIMATE_DELAY_MS = 150;
 
 export const STRENGTH_LEVELS = {
   0: { labelKey: 'common.strength.veryWeak', filledCount: 1, color: 'danger' },
