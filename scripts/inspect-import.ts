@@ -8,11 +8,11 @@ import { createCryptoStandIn } from '../dev/standIns/crypto';
 import { createMemoryHardKdfStandIn } from '../dev/standIns/memoryHardKdf';
 import { createYielder } from '../src/core/async/timeSlicing';
 import { WrongPasswordError } from '../src/core/crypto/passwordKeys';
-import { detectImporter } from '../src/core/import/detectFormat';
 import type { ImportedItem } from '../src/core/import/importedItem';
 import { ImportError } from '../src/core/import/importError';
 import { InputFile } from '../src/core/import/inputFile';
 import { assertWithinLimit } from '../src/core/import/limits';
+import { parseFile } from '../src/core/import/parseFile';
 import { getPlainText } from '../src/core/notes/richText';
 import type { OtpParameters } from '../src/core/otp/otpAccount';
 
@@ -63,8 +63,7 @@ async function inspectFile(): Promise<void> {
   const bytes = new Uint8Array(await readFile(filePath));
   assertWithinLimit('fileSizeBytes', bytes.length);
   const file = new InputFile(basename(filePath), bytes, crypto);
-  const importer = detectImporter(file);
-  const items = await importer.readItems(file, {
+  const result = await parseFile(file, {
     crypto,
     memoryHardKdf: createMemoryHardKdfStandIn(),
     password: values.password ?? null,
@@ -72,11 +71,13 @@ async function inspectFile(): Promise<void> {
     yieldIfDue: createYielder(),
     claimPickedFile: () => null,
   });
+  if ('error' in result) throw result.error;
+  const { format, items } = result;
 
   // An item that is imported without one of its parts is listed once, in `items`.
   const isOmittedPart = (item: ImportedItem) => item.kind === 'unsupported' && item.isPartial;
   const report = {
-    format: importer.format,
+    format,
     items: items.filter((item) => !isOmittedPart(item)).map(describeItem),
     omittedParts: items.filter(isOmittedPart),
   };

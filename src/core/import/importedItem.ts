@@ -45,6 +45,9 @@ export type UnsupportedReason =
   | 'invalidOtp'
   | 'attachment'
   | 'attachmentTooLarge'
+  | 'missingAttachment'
+  | 'missingTransferPart'
+  | 'noteTooLarge'
   | 'encryptedContent'
   | 'browserAccount'
   | 'invalidRecord';

@@ -1,4 +1,5 @@
 import type { CustomField } from '../entries/entry';
+import { getHostname } from '../entries/website';
 import type { RichTextNode } from '../notes/richText';
 import type {
   ImportedCard,
@@ -23,10 +24,6 @@ function createEntryDefaults() {
   };
 }
 
-function getHostName(url: string): string {
-  return /^(?:[a-z][\w+.-]*:\/\/)?(?:[^/@]*@)?(?:www\.)?([^/:?#]*)/i.exec(url.trim())?.[1] ?? '';
-}
-
 /** A login without a title is named after its site or its username. */
 export function createLogin(fields: Fields<ImportedLogin>): ImportedLogin {
   const login: ImportedLogin = {
@@ -39,7 +36,7 @@ export function createLogin(fields: Fields<ImportedLogin>): ImportedLogin {
     passwordHistory: [],
     ...fields,
   };
-  return { ...login, title: login.title.trim() || getHostName(login.url) || login.username };
+  return { ...login, title: login.title.trim() || getHostname(login.url) || login.username };
 }
 
 export function createCard(fields: Fields<ImportedCard>): ImportedCard {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { DOCUMENT_TYPES } from '../../entries/entry';
 import type { ImportedItem } from '../importedItem';
 import { type ImportContext, type Importer, parseStructure } from '../importer';
 import { InputFile } from '../inputFile';
@@ -82,6 +83,19 @@ const itemSchema = z.looseObject({
 
 type BitwardenItem = z.infer<typeof itemSchema>;
 
+/** The first field of each name belongs to the document; it is dropped when empty or already in `contentFields`. */
+function assignIdentityRoles(customFields: SourceField[], contentFields: SourceField[]): SourceField[] {
+  const unassignedRoles = new Map(IDENTITY_FIELD_ROLES);
+  return customFields.flatMap((field) => {
+    const role = unassignedRoles.get(field.name);
+    if (!unassignedRoles.delete(field.name)) return [field];
+    const isRepeatedNumber =
+      role === 'documentNumber' &&
+      contentFields.some(({ isHidden, value }) => isHidden && value === field.value);
+    return isRepeatedNumber ? [] : createField(field.name, field.value, role);
+  });
+}
+
 function readFields(item: BitwardenItem): SourceField[] {
   const { login } = item;
   const loginFields = login
@@ -103,9 +117,17 @@ function readFields(item: BitwardenItem): SourceField[] {
       name,
       value,
       isHidden: type === FIELD_TYPES.hidden,
-      role: IDENTITY_FIELD_ROLES.get(name),
     }));
-  return [...loginFields, ...contentFields, ...customFields];
+  const isExportedByThisApp =
+    RECORD_TYPES[item.type] === 'identity' &&
+    customFields.some(
+      ({ name, value }) => name === 'Document type' && DOCUMENT_TYPES.some((type) => type === value),
+    );
+  return [
+    ...loginFields,
+    ...contentFields,
+    ...(isExportedByThisApp ? assignIdentityRoles(customFields, contentFields) : customFields),
+  ];
 }
 
 function convertItem(value: unknown, groupNamesById: ReadonlyMap<string, string>): ImportedItem[] {

@@ -84,9 +84,7 @@ function convertLogin(record: SourceRecord, pool: FieldPool): ImportedItem[] {
 
 function convertCard(record: SourceRecord, pool: FieldPool): ImportedItem {
   const common = getCommonFields(record);
-  const number =
-    pool.takeParsed('cardNumber', (text) => (/^[\d\s-]+$/.test(text) ? normalizeCardNumber(text) : null)) ??
-    '';
+  const number = normalizeCardNumber(pool.takeText('cardNumber'));
   const expiry = pool.takeParsed('cardExpiry', parseCardExpiry);
   const holder = pool.takeText('holder');
   const brand = pool.takeText('brand') || detectCardBrand(number);
