@@ -1,0 +1,1 @@
+export { AutomaticBackupScreen as default } from '../../../features/backup/AutomaticBackupScreen';

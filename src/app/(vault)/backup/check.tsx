@@ -1,0 +1,1 @@
+export { CheckBackupScreen as default } from '../../../features/backup/CheckBackupScreen';

@@ -1,0 +1,1 @@
+export { ImportBackupScreen as default } from '../../../features/backup/ImportBackupScreen';
