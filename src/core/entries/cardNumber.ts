@@ -61,3 +61,7 @@ export function formatCardNumber(cardNumber: string): string {
 export function getLastCardDigits(cardNumber: string): string {
   return isCardNumber(cardNumber) ? normalizeCardNumber(cardNumber).slice(-4) : '';
 }
+
+export function maskCardNumber(cardNumber: string): string {
+  return `•••• •••• •••• ${getLastCardDigits(cardNumber) || '••••'}`;
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatCardExpiry } from './cardExpiry';
 import {
   detectCardBrand,
   formatCardNumber,
@@ -77,8 +78,8 @@ export function createBlankFormValues(type: Entry['type']): EntryFormValues {
 export function getFormValues(entry: Entry): EntryFormValues {
   const cardValues = entry.type === 'card' && {
     number: formatCardNumber(entry.number),
-    expiryMonth: entry.expiryMonth?.toString().padStart(2, '0') ?? '',
-    expiryYear: entry.expiryYear?.toString() ?? '',
+    expiryMonth: formatCardExpiry(entry).month,
+    expiryYear: formatCardExpiry(entry).year,
   };
   // Parsing drops the record's other fields, which keeps the password history out of drafts.
   return formValuesSchema.parse({ ...createBlankFormValues(entry.type), ...entry, ...cardValues });

@@ -9,15 +9,29 @@ export type EntrySection = { items: readonly EntrySummary[] } & (
   { kind: 'favorites' | 'recent' | 'uncategorized' } | { kind: 'category'; category: Category }
 );
 
+interface EntryListInput {
+  query?: string;
+  recentIds?: readonly string[];
+  /** Both default to the store's current summaries. A screen passes the snapshots that it renders. */
+  entries?: readonly EntrySummary[];
+  categories?: readonly Category[];
+}
+
 /** `searchText` starts with the title and continues with the subtitle, which orders equal titles. */
 function sortEntries(entries: EntrySummary[]): EntrySummary[] {
   return entries.sort((first, second) => compareText(first.searchText, second.searchText));
 }
 
+export function sortCategories(categories: readonly Category[]): Category[] {
+  return [...categories].sort((first, second) => first.sortOrder - second.sortOrder);
+}
+
 function groupEntries(entries: readonly EntrySummary[], categories: readonly Category[]) {
-  const categorySections = [...categories]
-    .sort((first, second) => first.sortOrder - second.sortOrder)
-    .map((category) => ({ kind: 'category' as const, category, items: [] as EntrySummary[] }));
+  const categorySections = sortCategories(categories).map((category) => ({
+    kind: 'category' as const,
+    category,
+    items: [] as EntrySummary[],
+  }));
   const itemsByCategoryId = new Map<string | null, EntrySummary[]>(
     categorySections.map(({ category, items }) => [category.id, items]),
   );
@@ -48,8 +62,13 @@ export class EntryList {
    * Returns the non-empty sections. Without a query, favourites and the entries of `recentIds` lead, and
    * also stay in their categories. With one, each match appears once, in its category.
    */
-  getSections(query = '', recentIds: readonly string[] = []): EntrySection[] {
-    const { favorites, sections } = this.getGroups();
+  getSections({
+    query = '',
+    recentIds = [],
+    entries = this.vault.store.getSummaries(entryType),
+    categories = this.vault.store.getSummaries(categoryType),
+  }: EntryListInput = {}): EntrySection[] {
+    const { favorites, sections } = this.getGroups(entries, categories);
     const terms = parseSearchTerms(query);
     const allSections: EntrySection[] =
       terms.length > 0
@@ -62,9 +81,7 @@ export class EntryList {
     return allSections.filter(({ items }) => items.length > 0);
   }
 
-  private getGroups() {
-    const entries = this.vault.store.getSummaries(entryType);
-    const categories = this.vault.store.getSummaries(categoryType);
+  private getGroups(entries: readonly EntrySummary[], categories: readonly Category[]) {
     if (this.groups?.entries !== entries || this.groups.categories !== categories) {
       this.groups = groupEntries(entries, categories);
       this.lastSearch = null;

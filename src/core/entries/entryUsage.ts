@@ -50,7 +50,7 @@ export class EntryUsage {
   }
 
   /** Resolves, once, to the login whose password was copied within `CODE_OFFER_TIMEOUT_MS`. */
-  takeCodeOffer(): Promise<{ title: string; accountId: string } | null> {
+  takeCodeOffer(): Promise<{ entryId: string; title: string; accountId: string } | null> {
     const { store } = this.vault;
     return store.transact((transaction) => {
       const offer = getSetting(store, codeOfferSetting);
@@ -59,7 +59,8 @@ export class EntryUsage {
       const entry = store.getSummary(entryType, offer.entryId);
       const accountId = this.findLinkedAccountId(offer.entryId);
       const isExpired = this.ports.clock.getCurrentTimeMs() - offer.copiedAt > CODE_OFFER_TIMEOUT_MS;
-      return !isExpired && accountId && entry?.deletedAt === null ? { title: entry.title, accountId } : null;
+      if (isExpired || !accountId || entry?.deletedAt !== null) return null;
+      return { entryId: entry.id, title: entry.title, accountId };
     });
   }
 }

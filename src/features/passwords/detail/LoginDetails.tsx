@@ -1,0 +1,73 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import { useTranslation } from 'react-i18next';
+
+import type { Login } from '../../../core/entries/entry';
+import { getWebUrl } from '../../../core/entries/website';
+import { Card } from '../../../ui/Card';
+import { IconButton } from '../../../ui/IconButton';
+import { Row } from '../../../ui/Row';
+import { usePorts } from '../../shell/appContext';
+import { useErrorReporter } from '../../shell/useAction';
+import { useCopyFromEntry } from '../useCopyFromEntry';
+import { FieldCard, useExtraFields } from './FieldCard';
+import { SECRET_MASK } from './FieldRow';
+import { showPasswordHistory } from './PasswordHistorySheet';
+
+function OpenWebsiteButton({ entryId, webUrl }: { entryId: string; webUrl: string }) {
+  const { t } = useTranslation();
+  const { system } = usePorts();
+  const reportError = useErrorReporter();
+  const { recordUse } = useCopyFromEntry(entryId);
+
+  function openWebsite() {
+    recordUse('other');
+    system.openUrl(webUrl).catch(reportError);
+  }
+
+  return (
+    <IconButton
+      variant="plain"
+      icon={ExternalLink}
+      label={t('passwords.openWebsite')}
+      onPress={openWebsite}
+    />
+  );
+}
+
+export function LoginDetails({ login }: { login: Login }) {
+  const { t } = useTranslation();
+  const { id, username, password, url, passwordHistory } = login;
+  const extraFields = useExtraFields(login);
+  const webUrl = getWebUrl(url);
+  const websiteField = {
+    label: t('passwords.fields.url'),
+    value: url.replace(/^https:\/\/(?=.)/, ''),
+    copiedValue: url,
+    action: webUrl && <OpenWebsiteButton entryId={id} webUrl={webUrl} />,
+  };
+  return (
+    <>
+      <FieldCard
+        entryId={id}
+        fields={[
+          { label: t('passwords.fields.username'), value: username },
+          { label: t('passwords.fields.password'), value: password, mask: SECRET_MASK, isPassword: true },
+        ]}
+      />
+      <FieldCard entryId={id} fields={[websiteField, ...extraFields]} />
+      {(password !== '' || passwordHistory.length > 0) && (
+        <Card dividerInset="icon">
+          {passwordHistory.length > 0 && (
+            <Row
+              icon={RotateCcwClock}
+              title={t('passwords.history.title')}
+              value={String(passwordHistory.length)}
+              onPress={() => showPasswordHistory(login)}
+            />
+          )}
+        </Card>
+      )}
+    </>
+  );
+}
