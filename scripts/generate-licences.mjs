@@ -15,7 +15,9 @@ function readJson(filePath) {
 function listProductionDirectories() {
   return Object.entries(readJson('package-lock.json').packages)
     .filter(([directory]) => directory.startsWith('node_modules/'))
-    .filter(([, lockEntry]) => !(lockEntry.dev || lockEntry.devOptional || lockEntry.optional || lockEntry.link))
+    .filter(
+      ([, lockEntry]) => !(lockEntry.dev || lockEntry.devOptional || lockEntry.optional || lockEntry.link),
+    )
     .map(([directory]) => directory);
 }
 

@@ -73,7 +73,9 @@ describe('findMatchRanges', () => {
   });
 
   test('returns ordered, disjoint ranges of whole characters', () => {
-    const textArbitrary = fc.string({ unit: fc.constantFrom('s', 'ß', 'é', 'e', '\u0301', '𝐬', '🄪', '〔', ' ') });
+    const textArbitrary = fc.string({
+      unit: fc.constantFrom('s', 'ß', 'é', 'e', '\u0301', '𝐬', '🄪', '〔', ' '),
+    });
     fc.assert(
       fc.property(textArbitrary, textArbitrary, (text, query) => {
         let previousEnd = -1;

@@ -11,7 +11,9 @@ export interface Ordered {
 
 /** A merge can leave equal `sortOrder` values; the older record then leads. */
 export function sortBySortOrder<TItem extends Ordered>(items: readonly TItem[]): TItem[] {
-  return [...items].sort((first, second) => first.sortOrder - second.sortOrder || first.createdAt - second.createdAt);
+  return [...items].sort(
+    (first, second) => first.sortOrder - second.sortOrder || first.createdAt - second.createdAt,
+  );
 }
 
 /** The `sortOrder` that appends a record to `items`. */

@@ -1,0 +1,75 @@
+import { createYielder } from '../async/timeSlicing';
+import { createId } from '../crypto/ids';
+import type { Ports } from '../ports';
+import type { UnlockedVault } from '../session/unlockedVault';
+import { ignoreDamage } from '../storage/errors';
+import { getNextUpdatedAt } from '../storage/recordType';
+import { getNextSortOrder, saveSortOrder } from '../storage/sortOrder';
+import { type Category, categoryType } from './category';
+import { entryType } from './entry';
+
+const DEFAULT_ICON = 'tag';
+
+/** Names are trimmed. An empty or overlong name throws `InvalidRecordError`. */
+export class CategoryService {
+  constructor(
+    private readonly vault: UnlockedVault,
+    private readonly ports: Pick<Ports, 'clock' | 'crypto'>,
+  ) {}
+
+  /** Appends the category and resolves to its id. */
+  createCategory(name: string): Promise<string> {
+    const { store } = this.vault;
+    return store.transact((transaction) => {
+      const id = createId(this.ports.crypto);
+      const createdAt = this.ports.clock.getCurrentTimeMs();
+      transaction.putRecord(categoryType, {
+        id,
+        name: name.trim(),
+        icon: DEFAULT_ICON,
+        sortOrder: getNextSortOrder(store.getSummaries(categoryType)),
+        createdAt,
+        updatedAt: createdAt,
+      });
+      return id;
+    });
+  }
+
+  renameCategory(id: string, name: string): Promise<void> {
+    return this.editCategory(id, { name: name.trim() });
+  }
+
+  setCategoryIcon(id: string, icon: string): Promise<void> {
+    return this.editCategory(id, { icon });
+  }
+
+  reorderCategories(orderedIds: readonly string[]): Promise<void> {
+    return saveSortOrder(this.vault.store, categoryType, orderedIds, this.ports.clock.getCurrentTimeMs());
+  }
+
+  /** The category's entries, trashed ones included, stay without a category. Their `updatedAt` does not change. */
+  deleteCategory(id: string): Promise<void> {
+    const { store, lockSignal } = this.vault;
+    return store.transact(async (transaction) => {
+      const yieldIfDue = createYielder(lockSignal);
+      transaction.deleteRecord(categoryType, id);
+      for (const summary of store.getSummaries(entryType)) {
+        if (summary.categoryId !== id) continue;
+        await transaction
+          .updateRecord(entryType, summary.id, (entry) => ({ ...entry, categoryId: null }))
+          .catch(ignoreDamage);
+        await yieldIfDue();
+      }
+    });
+  }
+
+  private editCategory(id: string, changes: Partial<Category>): Promise<void> {
+    return this.vault.store.transact((transaction) =>
+      transaction.updateRecord(categoryType, id, (category) => ({
+        ...category,
+        ...changes,
+        updatedAt: getNextUpdatedAt(category, this.ports.clock.getCurrentTimeMs()),
+      })),
+    );
+  }
+}
