@@ -1,3 +1,1 @@
-export function TestScannerView() {
-  return null;
-}
+export { PreviewScannerView as TestScannerView } from '../../dev/preview/PreviewScannerView';

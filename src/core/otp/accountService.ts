@@ -1,0 +1,133 @@
+import { createId } from '../crypto/ids';
+import type { Ports } from '../ports';
+import { compareText } from '../search/searchText';
+import type { UnlockedVault } from '../session/unlockedVault';
+import { getNextUpdatedAt } from '../storage/recordType';
+import type { Transaction } from '../storage/transaction';
+import { type OtpAccount, type OtpAccountSummary, otpAccountType, type OtpParameters } from './otpAccount';
+import { getCodeIdentity } from './totp';
+
+/** Equal for accounts with the same names and the same codes. It contains the secret. */
+export function getAccountIdentity(account: OtpParameters): string {
+  return JSON.stringify([account.issuer, account.label, getCodeIdentity(account)]);
+}
+
+/** Returns the `candidates` that repeat neither one of `storedAccounts` nor an earlier candidate. */
+export function filterNewAccounts(
+  candidates: readonly OtpParameters[],
+  storedAccounts: readonly OtpParameters[],
+): OtpParameters[] {
+  const identities = new Set(storedAccounts.map(getAccountIdentity));
+  return candidates.filter((candidate) => {
+    const identity = getAccountIdentity(candidate);
+    const isNew = !identities.has(identity);
+    identities.add(identity);
+    return isNew;
+  });
+}
+
+function compareByName(first: OtpAccountSummary, second: OtpAccountSummary): number {
+  return compareText(first.searchText, second.searchText) || compareText(first.id, second.id);
+}
+
+/** Returns the accounts outside the trash in the user's order. */
+export function sortActiveAccounts(summaries: readonly OtpAccountSummary[]): OtpAccountSummary[] {
+  return summaries
+    .filter(({ deletedAt }) => deletedAt === null)
+    .sort((first, second) => first.sortOrder - second.sortOrder || compareByName(first, second));
+}
+
+/** Reordering leaves `updatedAt` alone, so that a backup merge never prefers a move to a real edit. */
+export class AccountService {
+  constructor(
+    private readonly vault: UnlockedVault,
+    private readonly ports: Pick<Ports, 'clock' | 'crypto'>,
+  ) {}
+
+  /** Decrypts every undamaged account outside the trash. */
+  async loadActiveAccounts(): Promise<OtpAccount[]> {
+    const accounts: OtpAccount[] = [];
+    for await (const batch of this.vault.store.scanRecords(otpAccountType)) {
+      for (const { record } of batch) if (record?.deletedAt === null) accounts.push(record);
+    }
+    return accounts;
+  }
+
+  /** Appends the accounts that the vault does not hold yet, in one transaction. Resolves to their count. */
+  addAccounts(candidates: readonly OtpParameters[]): Promise<number> {
+    return this.vault.store.transact(async (transaction) => {
+      const newAccounts = filterNewAccounts(candidates, await this.loadActiveAccounts());
+      const firstSortOrder = (this.getOrderedAccounts().at(-1)?.sortOrder ?? -1) + 1;
+      const createdAt = this.ports.clock.getCurrentTimeMs();
+      newAccounts.forEach((parameters, index) =>
+        transaction.putRecord(otpAccountType, {
+          ...parameters,
+          id: createId(this.ports.crypto),
+          createdAt,
+          updatedAt: createdAt,
+          deletedAt: null,
+          sortOrder: firstSortOrder + index,
+        }),
+      );
+      return newAccounts.length;
+    });
+  }
+
+  /** The secret cannot change, because it may be the only copy. */
+  updateAccount(id: string, { issuer, label, algorithm, digits, period }: OtpParameters): Promise<void> {
+    return this.vault.store.transact((transaction) =>
+      transaction.updateRecord(otpAccountType, id, (account) => ({
+        ...account,
+        issuer,
+        label,
+        algorithm,
+        digits,
+        period,
+        updatedAt: getNextUpdatedAt(account, this.ports.clock.getCurrentTimeMs()),
+      })),
+    );
+  }
+
+  /** `targetIndex` is clamped to the list. Writes one record unless its new neighbours leave no gap. */
+  moveAccount(id: string, targetIndex: number): Promise<void> {
+    return this.vault.store.transact(async (transaction) => {
+      const otherAccounts = this.getOrderedAccounts().filter((account) => account.id !== id);
+      const index = Math.max(0, Math.min(targetIndex, otherAccounts.length));
+      const previousOrder = otherAccounts[index - 1]?.sortOrder;
+      const nextOrder = otherAccounts[index]?.sortOrder;
+      const lowerBound = previousOrder ?? (nextOrder ?? 0) - 2;
+      const upperBound = nextOrder ?? lowerBound + 2;
+      const sortOrder = (lowerBound + upperBound) / 2;
+
+      if (lowerBound < sortOrder && sortOrder < upperBound) {
+        await transaction.updateRecord(otpAccountType, id, (account) => ({ ...account, sortOrder }));
+      } else {
+        const orderedIds = otherAccounts.map((account) => account.id);
+        orderedIds.splice(index, 0, id);
+        await this.stageOrder(transaction, orderedIds);
+      }
+    });
+  }
+
+  sortAccountsByName(): Promise<void> {
+    return this.vault.store.transact((transaction) => {
+      const sortedAccounts = this.getOrderedAccounts().sort(compareByName);
+      return this.stageOrder(
+        transaction,
+        sortedAccounts.map(({ id }) => id),
+      );
+    });
+  }
+
+  private getOrderedAccounts(): OtpAccountSummary[] {
+    return sortActiveAccounts(this.vault.store.getSummaries(otpAccountType));
+  }
+
+  private async stageOrder(transaction: Transaction, orderedIds: readonly string[]): Promise<void> {
+    const indexById = new Map(orderedIds.map((id, index) => [id, index]));
+    for (const account of await this.loadActiveAccounts()) {
+      const sortOrder = indexById.get(account.id) ?? account.sortOrder;
+      if (sortOrder !== account.sortOrder) transaction.putRecord(otpAccountType, { ...account, sortOrder });
+    }
+  }
+}
