@@ -14,6 +14,9 @@ export type RefusalReason =
   /** A cipher, a key file or an account-bound key that the app cannot use. */
   | 'unsupportedEncryption'
   | 'unsupportedVersion'
+  | 'twofish'
+  /** The file is one part of an export whose other parts are missing. */
+  | 'incomplete'
   | 'passwordRequired'
   | 'columnsRequired';
 

@@ -46,7 +46,7 @@ export type UnsupportedReason =
   | 'attachment'
   | 'attachmentTooLarge'
   | 'missingAttachment'
-  | 'missingTransferPart'
+  | 'otpNote'
   | 'noteTooLarge'
   | 'encryptedContent'
   | 'browserAccount'

@@ -20,7 +20,7 @@ import type {
 import type { StorableItem } from './importPlan';
 import { replaceMediaIds } from './noteMedia';
 
-const IMPORTED_CATEGORY_ICON = 'folder';
+const IMPORTED_CATEGORY_ICON = 'tag';
 
 /** Keeps the end of a long name, because that is where nested paths differ. */
 function shortenName(name: string, maxLength: number): string {
