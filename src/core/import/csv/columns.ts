@@ -72,3 +72,26 @@ export function getColumnRole(normalizedHeader: string, dialectNames: ColumnName
     (entries.find(([, names]) => names.includes(normalizedHeader))?.[0] as ColumnRole | undefined) ?? null
   );
 }
+
+/** The first row counts as a header when it has a known column name; otherwise it is kept as a record. */
+export function suggestAssignment(firstRow: readonly string[]): ColumnAssignment {
+  const roles = firstRow.map((cell) => getColumnRole(normalizeHeader(cell)));
+  const fields = roles.map((role) => ASSIGNABLE_FIELDS.find((field) => field === role) ?? null);
+  return { hasHeaderRow: fields.some((field) => field !== null), fields };
+}
+
+/** Gives `field` to one column, and takes it from the column that had it. */
+export function assignField(
+  assignment: ColumnAssignment,
+  columnIndex: number,
+  field: AssignableField | null,
+): ColumnAssignment {
+  const fields = assignment.fields.map((previousField) => (previousField === field ? null : previousField));
+  fields[columnIndex] = field;
+  return { ...assignment, fields };
+}
+
+/** Without one of these, the entries would have no name to be found by. */
+export function hasNameColumn({ fields }: ColumnAssignment): boolean {
+  return fields.some((field) => field === 'title' || field === 'url' || field === 'username');
+}
