@@ -1,6 +1,7 @@
 import type { Entry } from '../entries/entry';
 import type { RichTextNode } from '../notes/richText';
 import type { OtpParameters } from '../otp/otpAccount';
+import { getCodeIdentity } from '../otp/totp';
 import type { ImportedCard, ImportedIdentity, ImportedLogin } from './importedItem';
 
 // Two items with equal keys have the same content. Keys contain secrets and stay in memory.
@@ -24,7 +25,7 @@ export function getEntryKey(entry: EntryContent, otp: OtpParameters | null): str
     entry.notes,
     entry.customFields.map(({ name, value }) => [name, value]),
     getTypeValues(entry),
-    otp && [otp.secret, otp.algorithm, otp.digits, otp.period],
+    otp && getCodeIdentity(otp),
   ]);
 }
 

@@ -1,6 +1,6 @@
 import type { YieldIfDue } from '../async/timeSlicing';
 import { MAX_ATTACHMENT_SIZE_BYTES } from '../attachments/attachment';
-import { getAccountIdentity } from '../otp/otpAccount';
+import { getAccountIdentity } from '../otp/accountService';
 import { getOtpTitle } from '../otp/otpParameters';
 import type { CryptoPort } from '../ports/crypto';
 import type { UnlockedVault } from '../session/unlockedVault';

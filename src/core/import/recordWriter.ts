@@ -5,7 +5,8 @@ import { type Category, categoryType, MAX_CATEGORY_NAME_LENGTH } from '../entrie
 import { type Entry, entryType } from '../entries/entry';
 import { folderType, MAX_FOLDER_NAME_LENGTH } from '../notes/folder';
 import { type NoteMedia, noteType } from '../notes/note';
-import { getAccountIdentity, type OtpAccount, otpAccountType, type OtpParameters } from '../otp/otpAccount';
+import { getAccountIdentity } from '../otp/accountService';
+import { type OtpAccount, otpAccountType, type OtpParameters } from '../otp/otpAccount';
 import type { Ports } from '../ports';
 import { normalizeText } from '../search/searchText';
 import type { RecordStore } from '../storage/recordStore';
