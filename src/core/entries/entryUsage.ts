@@ -50,7 +50,7 @@ export class EntryUsage {
   }
 
   /** Resolves, once, to the login whose password was copied within `CODE_OFFER_TIMEOUT_MS`. */
-  takeCodeOffer(): Promise<{ entryId: string; title: string; accountId: string } | null> {
+  takeCodeOffer(): Promise<{ title: string; accountId: string } | null> {
     const { store } = this.vault;
     return store.transact((transaction) => {
       const offer = getSetting(store, codeOfferSetting);
@@ -60,7 +60,7 @@ export class EntryUsage {
       const accountId = this.findLinkedAccountId(offer.entryId);
       const isExpired = this.ports.clock.getCurrentTimeMs() - offer.copiedAt > CODE_OFFER_TIMEOUT_MS;
       if (isExpired || !accountId || entry?.deletedAt !== null) return null;
-      return { entryId: entry.id, title: entry.title, accountId };
+      return { title: entry.title, accountId };
     });
   }
 }

@@ -19,6 +19,7 @@ import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { SectionedList } from '../../ui/SectionedList';
 import { spacing } from '../../ui/tokens';
+import { HealthCard } from '../audit/HealthCard';
 import { showGenerator } from '../generator/GeneratorSheet';
 import { NoSearchResults, WidenSearchRow } from '../search/WidenSearch';
 import { TabHeader } from '../shell/headers';
@@ -99,7 +100,9 @@ export function PasswordsScreen() {
           key={isSearching ? 'results' : 'all'}
           sections={sections}
           renderItem={renderEntry}
-          header={isSearching ? <WidenSearchRow query={deferredQuery} /> : null}
+          header={
+            isSearching ? <WidenSearchRow query={deferredQuery} /> : <HealthCard style={styles.healthCard} />
+          }
         />
       )}
       <FloatingButton icon={Plus} label={t('passwords.addItem')} onPress={showAddMenu} />
@@ -107,4 +110,7 @@ export function PasswordsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  healthCard: { marginBottom: spacing.md },
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import StarOff from 'lucide-react-native/icons/star-off';
 import Trash from 'lucide-react-native/icons/trash';
@@ -8,7 +9,9 @@ import { useTranslation } from 'react-i18next';
 
 import { type CopyableField, entryType, getCopyableFields } from '../../core/entries/entry';
 import { EntryService } from '../../core/entries/entryService';
+import { EntryUsage } from '../../core/entries/entryUsage';
 import { type MenuAction, showMenu } from '../../ui/dialogs';
+import { useCopyCode } from '../authenticator/useCopyCode';
 import { usePorts } from '../shell/appContext';
 import { useErrorReporter } from '../shell/useAction';
 import { useMoveToTrash } from '../shell/useMoveToTrash';
@@ -23,7 +26,9 @@ export function useEntryActions({ id, isFavorite }: { id: string; isFavorite: bo
   const entries = useService(EntryService);
   const moveToTrash = useMoveToTrash('entry');
   const reportError = useErrorReporter();
-  const { copyValue } = useCopyFromEntry(id);
+  const usage = useService(EntryUsage);
+  const copyCode = useCopyCode();
+  const { copyValue, recordUse } = useCopyFromEntry(id);
 
   const editAction = {
     title: t('common.edit'),
@@ -50,6 +55,17 @@ export function useEntryActions({ id, isFavorite }: { id: string; isFavorite: bo
     };
   }
 
+  function createCodeAction(accountId: string): MenuAction {
+    return {
+      title: t('passwords.copy.code'),
+      icon: ShieldCheck,
+      onPress() {
+        recordUse('code');
+        copyCode(accountId);
+      },
+    };
+  }
+
   async function copyPrimaryField() {
     const [primaryField] = getCopyableFields(await store.getRecord(entryType, id));
     if (primaryField) createCopyAction(primaryField).onPress();
@@ -57,10 +73,17 @@ export function useEntryActions({ id, isFavorite }: { id: string; isFavorite: bo
 
   async function showQuickMenu() {
     const entry = await store.getRecord(entryType, id);
+    const accountId = usage.findLinkedAccountId(id);
     system.playHaptic('selection');
     showMenu({
       title: entry.title || t('common.untitled'),
-      actions: [...getCopyableFields(entry).map(createCopyAction), editAction, favoriteAction, trashAction],
+      actions: [
+        ...getCopyableFields(entry).map(createCopyAction),
+        accountId !== null && createCodeAction(accountId),
+        editAction,
+        favoriteAction,
+        trashAction,
+      ],
     });
   }
 

@@ -10,6 +10,7 @@ import { showMenu } from '../../../ui/dialogs';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
+import { RemindMeRow } from '../../audit/RemindMeRow';
 import { NavigationHeader } from '../../shell/headers';
 import { goBack } from '../../shell/navigation';
 import { UnavailableScreen } from '../../shell/UnavailableScreen';
@@ -87,6 +88,7 @@ function EntryDetails({ entry }: { entry: Entry }) {
           <IdentityDetails identity={entry} />
         </>
       )}
+      <RemindMeRow entry={entry} />
       <Text variant="caption" color="textMuted" isCentered>
         {joinParts([entry.type === 'card' && categoryName, updatedText])}
       </Text>

@@ -63,7 +63,7 @@ export function FieldRow({ label, value, mask, onCopy, action }: FieldRowProps) 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.xs, paddingStart: spacing.lg, paddingEnd: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.xs, paddingStart: spacing.lg, paddingEnd: spacing.sm },
   text: { flex: 1, gap: 2, paddingVertical: 11 },
   buttons: { flexDirection: 'row', alignItems: 'flex-start', paddingTop: 10 },
 });

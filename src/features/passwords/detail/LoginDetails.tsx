@@ -7,6 +7,8 @@ import { getWebUrl } from '../../../core/entries/website';
 import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Row';
+import { PasswordVerdictRow } from '../../audit/PasswordVerdict';
+import { LinkedCodeRow } from '../../authenticator/LinkedCodeRow';
 import { usePorts } from '../../shell/appContext';
 import { useErrorReporter } from '../../shell/useAction';
 import { useCopyFromEntry } from '../useCopyFromEntry';
@@ -37,7 +39,7 @@ function OpenWebsiteButton({ entryId, webUrl }: { entryId: string; webUrl: strin
 
 export function LoginDetails({ login }: { login: Login }) {
   const { t } = useTranslation();
-  const { id, username, password, url, passwordHistory } = login;
+  const { id, username, password, url, otpAccountId, passwordHistory } = login;
   const extraFields = useExtraFields(login);
   const webUrl = getWebUrl(url);
   const websiteField = {
@@ -54,10 +56,13 @@ export function LoginDetails({ login }: { login: Login }) {
           { label: t('passwords.fields.username'), value: username },
           { label: t('passwords.fields.password'), value: password, mask: SECRET_MASK, isPassword: true },
         ]}
-      />
+      >
+        {otpAccountId && <LinkedCodeRow accountId={otpAccountId} />}
+      </FieldCard>
       <FieldCard entryId={id} fields={[websiteField, ...extraFields]} />
       {(password !== '' || passwordHistory.length > 0) && (
         <Card dividerInset="icon">
+          {password !== '' && <PasswordVerdictRow entryId={id} password={password} />}
           {passwordHistory.length > 0 && (
             <Row
               icon={RotateCcwClock}

@@ -27,7 +27,7 @@ import { CategoryRow } from './CategoryRow';
 import { CustomFields } from './CustomFields';
 import { EntryTextField } from './EntryTextField';
 import { IdentityFields } from './IdentityFields';
-import { LoginFields } from './LoginFields';
+import { LinkedAccountField, LoginFields } from './LoginFields';
 
 const FIRST_FIELD_NAMES = { login: 'username', card: 'number', identity: 'fullName' } as const;
 
@@ -80,6 +80,7 @@ function EntryForm({ entryId, defaultValues }: EntryFormProps) {
         {type === 'identity' && <IdentityFields />}
         <Card dividerInset="icon">
           <CategoryRow />
+          {type === 'login' && <LinkedAccountField />}
         </Card>
         <EntryTextField name="notes" multiline label={t('passwords.fields.notes')} />
         <CustomFields />

@@ -1,8 +1,10 @@
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../ui/IconButton';
+import { PasswordVerdictMeter } from '../../audit/PasswordVerdict';
+import { LinkedAccountRow } from '../../authenticator/LinkedAccountRow';
 import { requestGeneratedPassword } from '../../generator/GeneratorSheet';
 import { EntryTextField, useEntryForm } from './EntryTextField';
 
@@ -34,8 +36,14 @@ function PasswordField({ entryId }: { entryId: string | null }) {
           />
         }
       />
+      <PasswordVerdictMeter entryId={entryId} password={password} />
     </>
   );
+}
+
+export function LinkedAccountField() {
+  const { field } = useController({ control: useEntryForm().control, name: 'otpAccountId' });
+  return <LinkedAccountRow accountId={field.value} onChange={field.onChange} />;
 }
 
 export function LoginFields({ entryId }: { entryId: string | null }) {
