@@ -6,6 +6,9 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Task } from './task';
 
 const INTERVAL_DAYS = { daily: 1, weekly: 7 };
+/** Well inside the four-digit years, which are all that a wall-clock time can express. */
+const MIN_DUE_AT = Date.UTC(1001, 0);
+const MAX_DUE_AT = Date.UTC(9999, 0);
 const DATE_PATTERN = 'yyyy-MM-dd';
 
 export interface Occurrence {
@@ -28,6 +31,7 @@ export function getNextOccurrence(
   if (task.dueAt === null || task.repeat === 'none') return null;
   const intervalDays = INTERVAL_DAYS[task.repeat];
   const thresholdMs = Math.max(task.dueAt, afterMs);
+  if (task.dueAt < MIN_DUE_AT || thresholdMs > MAX_DUE_AT) return null;
   const [date, time] = (task.wallClockDue ?? formatWallClock(task.dueAt)).split('T');
   // No daylight-saving transition moves noon to another day.
   const startDay = parseISO(`${date}T12:00`);
@@ -35,10 +39,10 @@ export function getNextOccurrence(
 
   for (let intervalCount = Math.max(elapsedIntervalCount, 1); ; intervalCount += 1) {
     const day = addDays(startDay, intervalCount * intervalDays);
-    // A due date beyond the four-digit years cannot be written as a wall-clock time.
-    if (!(day.getFullYear() <= 9999)) return null;
     const wallClockDue = `${lightFormat(day, DATE_PATTERN)}T${time}`;
     const dueAt = parseISO(wallClockDue).getTime();
+    // An imported wallClockDue at the end of year 9999 has no successor.
+    if (Number.isNaN(dueAt)) return null;
     if (dueAt > thresholdMs) return { dueAt, wallClockDue };
   }
 }
