@@ -151,6 +151,13 @@ test('schedules an inexact alarm again once exact alarms are granted', async () 
   expect(scheduleSpy).toHaveBeenCalledTimes(2);
 });
 
+test('schedules a reminder again after the OS dropped it', async () => {
+  await tasks.createTask(VALUES);
+  await notifications.cancelNotification((await getScheduled())[0].id);
+  await reminders.reconcileReminders();
+  expect(await getScheduled()).toHaveLength(1);
+});
+
 test('does not cancel an inexact alarm that is late', async () => {
   await tasks.createTask(VALUES);
   const [{ id }] = await getScheduled();

@@ -160,15 +160,20 @@ export class ReminderService {
     return [...removalResults, ...scheduleResults].every(({ status }) => status === 'fulfilled');
   }
 
-  private scheduleChanged(plannedNotifications: LocalNotification[], permission: NotificationPermission) {
+  private async scheduleChanged(
+    plannedNotifications: LocalNotification[],
+    permission: NotificationPermission,
+  ) {
+    const { notifications } = this.ports;
+    const scheduledIds = new Set(await notifications.getScheduledIds());
     const previousSignatures = this.scheduledSignatures;
     this.scheduledSignatures = new Map();
     return Promise.allSettled(
       plannedNotifications.map(async (notification) => {
         // An alarm stays inexact until it is scheduled again, so the permission is part of the signature.
         const signature = JSON.stringify([notification, permission]);
-        if (previousSignatures.get(notification.id) !== signature) {
-          await this.ports.notifications.scheduleNotification(notification);
+        if (!scheduledIds.has(notification.id) || previousSignatures.get(notification.id) !== signature) {
+          await notifications.scheduleNotification(notification);
         }
         this.scheduledSignatures.set(notification.id, signature);
       }),

@@ -70,7 +70,7 @@ describe('form', () => {
     const { ports, store } = await renderTasks({ href: '/tasks/edit' });
     await fillReminderForm('2027-01-10T12:10');
     await pressControl('Save');
-    await waitFor(() => expect(screen.queryByLabelText('Title')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen());
     expect(await screen.findByText('That time has passed, so there will be no reminder.')).toBeOnTheScreen();
     expect(store.getSummaries(taskType)).toHaveLength(1);
     await waitForScheduledCount(ports, 0);
