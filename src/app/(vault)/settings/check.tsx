@@ -1,0 +1,1 @@
+export { CheckVaultScreen as default } from '../../../features/settings/integrity/CheckVaultScreen';

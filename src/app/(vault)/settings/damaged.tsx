@@ -1,0 +1,1 @@
+export { DamagedItemsScreen as default } from '../../../features/settings/integrity/DamagedItemsScreen';

@@ -1,0 +1,1 @@
+export { WipeScreen as default } from '../../../features/settings/WipeScreen';
