@@ -14,13 +14,31 @@ import type { Transaction } from '../storage/transaction';
 import { collectFileKeys, isFileIntact } from './attachmentIntegrity';
 import { stageAutomaticBackupOff } from './automaticBackup';
 import type { BackupContents } from './backupContents';
-import { type ReadOptions, withFrameReader } from './backupFile';
+import { type ByteProgress, withFrameReader } from './backupFile';
 import { DISCARDING_SINK } from './frames';
 import { prepareImportedRecord } from './importedRecords';
 import { type MergePlan, planMerge } from './mergePlan';
 import { getStoredIds, type RecordSet } from './recordSet';
 
-type ImportOptions = Omit<ReadOptions, 'lockSignal'>;
+/** The part of the progress that copying files takes, when there are any. */
+const FILE_COPY_FRACTION = 0.9;
+
+/** The byte counts are 0 when no file is copied. */
+export interface ImportProgress extends ByteProgress {
+  fraction: number;
+}
+
+export const NO_IMPORT_PROGRESS: ImportProgress = { processedBytes: 0, totalBytes: 0, fraction: 0 };
+
+interface ImportOptions {
+  signal?: AbortSignal;
+  onProgress?: (progress: ImportProgress) => void;
+}
+
+interface StagingOptions {
+  signal: AbortSignal | undefined;
+  onProgress: (progress: ByteProgress) => void;
+}
 
 export interface MergePreview extends MergePlan {
   contents: BackupContents;
@@ -41,30 +59,50 @@ export class BackupImporter {
   }
 
   mergeBackup({ contents, damagedFileIds }: MergePreview, options: ImportOptions = {}): Promise<MergePlan> {
-    return this.runImport(async (transaction) => {
+    return this.runImport(options, async (transaction, stagingOptions) => {
       // The vault may have changed since the preview.
       const plan = await this.createMergePlan(contents, damagedFileIds, options.signal);
       const storedIds = new Map(ENTITY_TYPES.map((type) => [type, getStoredIds(this.vault.store, type)]));
       for (const { type, id } of plan.deletedRecords) transaction.deleteRecord(type, id);
-      await this.stageRecords(transaction, contents, plan.writtenRecords, options, storedIds);
+      await this.stageRecords(transaction, contents, plan.writtenRecords, stagingOptions, storedIds);
       return plan;
     });
   }
 
   /** Also deletes drafts and turns automatic backups off. The caller has verified the master password. */
   replaceVault(contents: BackupContents, options: ImportOptions = {}): Promise<void> {
-    return this.runImport(async (transaction) => {
+    return this.runImport(options, async (transaction, stagingOptions) => {
       for (const type of [...ENTITY_TYPES, draftType]) {
         for (const id of getStoredIds(this.vault.store, type)) transaction.deleteRecord(type, id);
       }
       stageAutomaticBackupOff(transaction);
-      await this.stageRecords(transaction, contents, contents.records, options, new Map());
+      await this.stageRecords(transaction, contents, contents.records, stagingOptions, new Map());
     });
   }
 
   /** The end of the lease deletes the replaced files after a commit, or the staged files after a failure. */
-  private runImport<TResult>(stageImport: (transaction: Transaction) => Promise<TResult>): Promise<TResult> {
-    return this.vault.getService(AttachmentFiles).withLease(() => this.vault.store.transact(stageImport));
+  private runImport<TResult>(
+    { signal, onProgress }: ImportOptions,
+    stageImport: (transaction: Transaction, stagingOptions: StagingOptions) => Promise<TResult>,
+  ): Promise<TResult> {
+    let copyProgress = NO_IMPORT_PROGRESS;
+    function reportCopyProgress({ processedBytes, totalBytes }: ByteProgress) {
+      const fraction = (FILE_COPY_FRACTION * processedBytes) / totalBytes;
+      copyProgress = { processedBytes, totalBytes, fraction };
+      onProgress?.(copyProgress);
+    }
+    function reportCommitProgress(commitFraction: number) {
+      const fraction = copyProgress.fraction + (1 - copyProgress.fraction) * commitFraction;
+      onProgress?.({ ...copyProgress, fraction });
+    }
+    return this.vault
+      .getService(AttachmentFiles)
+      .withLease(() =>
+        this.vault.store.transact(
+          (transaction) => stageImport(transaction, { signal, onProgress: reportCopyProgress }),
+          { signal, onProgress: reportCommitProgress },
+        ),
+      );
   }
 
   private createMergePlan(
@@ -99,7 +137,7 @@ export class BackupImporter {
     transaction: Transaction,
     contents: BackupContents,
     records: RecordSet,
-    options: ImportOptions,
+    options: StagingOptions,
     retainedIds: ReadonlyMap<RecordType, ReadonlySet<string>>,
   ): Promise<void> {
     await this.stageAttachments(transaction, contents, records, options);
@@ -123,7 +161,7 @@ export class BackupImporter {
     transaction: Transaction,
     { backup }: BackupContents,
     records: RecordSet,
-    options: ImportOptions,
+    options: StagingOptions,
   ): Promise<void> {
     const { crypto, fileSystem } = this.ports;
     const pendingAttachments = new Map(records.getRecords(attachmentType));

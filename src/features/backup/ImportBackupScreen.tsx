@@ -4,7 +4,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackupImporter, type MergePreview } from '../../core/backup/backupImporter';
+import { BackupImporter, type MergePreview, NO_IMPORT_PROGRESS } from '../../core/backup/backupImporter';
 import type { RecordSet } from '../../core/backup/recordSet';
 import { Button } from '../../ui/Button';
 import { confirmAction } from '../../ui/dialogs';
@@ -18,7 +18,7 @@ import { requestMasterPassword } from '../unlock/requestAuthentication';
 import { BackupOverviewScreen } from './BackupOverviewScreen';
 import { ItemCountsSection } from './BackupSummary';
 import { OpenBackupFlow } from './OpenBackupFlow';
-import { NO_BYTE_PROGRESS, ProgressScreen } from './ProgressScreen';
+import { ProgressScreen } from './ProgressScreen';
 import { ReportScreen } from './ReportScreen';
 import { StatusHeading } from './StatusHeading';
 import type { OpenedBackup } from './useBackupOpener';
@@ -51,7 +51,7 @@ function ImportResultScreen({ header, result }: { header: ReactNode; result: Imp
 function ImportSteps({ header, backup }: { header: ReactNode; backup: OpenedBackup }) {
   const { t } = useTranslation();
   const importer = useService(BackupImporter);
-  const { progress, runTask, cancelTask } = useCancellableTask(NO_BYTE_PROGRESS);
+  const { progress, runTask, cancelTask } = useCancellableTask(NO_IMPORT_PROGRESS);
   const [mode, setMode] = useState<(typeof IMPORT_MODES)[number]>('merge');
   const [isComparing, setIsComparing] = useState(false);
   const [preview, setPreview] = useState<MergePreview | null>(null);
@@ -93,7 +93,15 @@ function ImportSteps({ header, backup }: { header: ReactNode; backup: OpenedBack
   if (result) return <ImportResultScreen header={header} result={result} />;
   if (progress) {
     const title = t(isComparing ? 'backup.import.comparing' : 'backup.import.progress');
-    return <ProgressScreen header={header} title={title} bytes={progress} onCancel={cancelTask} />;
+    return (
+      <ProgressScreen
+        header={header}
+        title={title}
+        bytes={progress}
+        fraction={progress.fraction}
+        onCancel={cancelTask}
+      />
+    );
   }
   if (preview) {
     return (

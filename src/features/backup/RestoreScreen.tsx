@@ -2,7 +2,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BackupImporter } from '../../core/backup/backupImporter';
+import { BackupImporter, NO_IMPORT_PROGRESS } from '../../core/backup/backupImporter';
 import { countStoredItems } from '../../core/backup/itemCounts';
 import { Button } from '../../ui/Button';
 import { showToast } from '../../ui/toast';
@@ -11,14 +11,14 @@ import { NavigationHeader } from '../shell/headers';
 import { CreateVaultScreen } from '../unlock/CreateVaultScreen';
 import { BackupOverviewScreen } from './BackupOverviewScreen';
 import { OpenBackupFlow } from './OpenBackupFlow';
-import { NO_BYTE_PROGRESS, ProgressScreen } from './ProgressScreen';
+import { ProgressScreen } from './ProgressScreen';
 import type { OpenedBackup } from './useBackupOpener';
 import { useCancellableTask } from './useCancellableTask';
 
 function RestoreSteps({ header, backup }: { header: ReactNode; backup: OpenedBackup }) {
   const { t } = useTranslation();
   const session = useSession();
-  const { progress, runTask, cancelTask } = useCancellableTask(NO_BYTE_PROGRESS);
+  const { progress, runTask, cancelTask } = useCancellableTask(NO_IMPORT_PROGRESS);
   const [isAccepted, setIsAccepted] = useState(false);
 
   async function restoreVault(password: string) {
@@ -31,13 +31,14 @@ function RestoreSteps({ header, backup }: { header: ReactNode; backup: OpenedBac
     return vault;
   }
 
-  // Without media to copy, the form's busy button is enough, and the form keeps its values after a failure.
-  if (progress?.totalBytes) {
+  // The form's busy button covers the key derivation, which reports no progress.
+  if (progress?.fraction) {
     return (
       <ProgressScreen
         header={header}
         title={t('backup.import.progress')}
         bytes={progress}
+        fraction={progress.fraction}
         onCancel={cancelTask}
       />
     );
