@@ -6,19 +6,13 @@ import { formatFrontMatter } from '../import/notes/frontMatter';
 import { getMediaExtension } from '../import/notes/mediaTypes';
 import { folderType } from '../notes/folder';
 import { type Note, type NoteContent, type NoteMedia, noteType } from '../notes/note';
-import type { RichTextNode } from '../notes/richText';
+import { getMediaIds } from '../notes/richText';
 import type { Bytes } from '../ports/crypto';
 import type { ExportJob } from './exportJob';
 import { formatMarkdown } from './markdownDocument';
 import { createPathSegment, ZipWriter } from './zipWriter';
 
 const MEDIA_DIRECTORY = '_media';
-
-function listShownAttachmentIds(node: RichTextNode): unknown[] {
-  return node.type === 'media'
-    ? [node.attrs?.attachmentId]
-    : (node.content ?? []).flatMap(listShownAttachmentIds);
-}
 
 /** Resolves to null for a missing or damaged file. A zip entry cannot be withdrawn, so this precedes writing. */
 async function decryptMedia(
@@ -44,7 +38,7 @@ async function writeNote(note: Note, { document, media }: NoteContent, zip: ZipW
   const folderName = (note.folderId && job.vault.store.getSummary(folderType, note.folderId)?.name) || null;
   const directory = folderName ? `${createPathSegment(folderName, 'Folder')}/` : '';
 
-  const shownIds = new Set(listShownAttachmentIds(document));
+  const shownIds = new Set(getMediaIds(document));
   const mediaUrls = new Map<string, string>();
   for (const item of media.filter(({ attachmentId }) => shownIds.has(attachmentId))) {
     const chunks = await decryptMedia(item, job);

@@ -55,12 +55,18 @@ class TransferBatches {
     }
   }
 
-  assertComplete(): void {
-    for (const { partCount, partIndexes } of this.batches.values()) {
-      if (partIndexes.size < partCount) {
-        throw new ImportError('incomplete', `a transfer has ${partIndexes.size} of ${partCount} parts`);
-      }
-    }
+  /** Each is titled with its position, such as "2/3". */
+  listMissingParts(): ImportedItem[] {
+    const batches = [...this.batches.values()];
+    assertWithinLimit(
+      'itemCount',
+      batches.reduce((count, { partCount }) => count + partCount, 0),
+    );
+    return batches.flatMap(({ partCount, partIndexes }) =>
+      Array.from({ length: partCount }, (_, index) => index)
+        .filter((index) => !partIndexes.has(index))
+        .map((index) => createUnsupported(`${index + 1}/${partCount}`, 'missingTransferPart')),
+    );
   }
 
   private convertPart({
@@ -110,7 +116,6 @@ export const otpLinksImporter: Importer = {
         );
       await yieldIfDue();
     }
-    batches.assertComplete();
-    return items;
+    return [...items, ...batches.listMissingParts()];
   },
 };

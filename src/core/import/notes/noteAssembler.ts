@@ -1,5 +1,5 @@
 import { MAX_ATTACHMENT_SIZE_BYTES } from '../../attachments/attachment';
-import type { RichTextNode } from '../../notes/richText';
+import { createMediaNode, type RichTextNode } from '../../notes/richText';
 import type { ImportedItem, ImportedMedia, ImportedNote, UnsupportedReason } from '../importedItem';
 import { ImportError } from '../importError';
 import { createNote, createUnsupported } from '../itemBuilders';
@@ -50,7 +50,7 @@ export class NoteAssembler {
     if (!mimeType || !getMediaExtension(mimeType)) return this.omitPart('attachment');
     if (sizeBytes > MAX_ATTACHMENT_SIZE_BYTES) return this.omitPart('attachmentTooLarge');
     this.mediaById.set(sourceId, { ...file, mimeType });
-    return [{ type: 'media', attrs: { attachmentId: sourceId } }];
+    return [createMediaNode(sourceId)];
   }
 
   omitPart(reason: UnsupportedReason): RichTextNode[] {
