@@ -28,6 +28,7 @@ export function createMediaStandIn({ fileSystem }: StandInContext): MediaStandIn
   }
 
   const standIn: MediaStandIn = {
+    canRecordVideo: true,
     isCameraAllowed: true,
     chooseMedia: async () => [],
     renderImage: async ({ bytes }, { mimeType, maxSize }) => ({ mimeType, bytes: bytes.slice(0, maxSize) }),

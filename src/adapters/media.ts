@@ -7,13 +7,15 @@ import {
   requestCameraPermissionsAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
-import { createVideoPlayer } from 'expo-video';
+import { createVideoPlayer, type VideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 
 import type { MediaFile, MediaPickResult, MediaPort } from '../core/ports/media';
 
 const MAX_SELECTION_COUNT = 20;
 const IMAGE_QUALITY = 0.92;
 const THUMBNAIL_QUALITY = 0.7;
+const VIDEO_LOAD_TIMEOUT_MS = 10_000;
 
 interface RenderOptions {
   format: SaveFormat;
@@ -63,11 +65,27 @@ function getThumbnailSize({ width, height }: MediaFile, maxSize: number): Render
   return width >= height ? { width: maxSize } : { height: maxSize };
 }
 
+/** iOS returns no thumbnails until the player holds the item, which it loads asynchronously. */
+function waitUntilLoaded(player: VideoPlayer): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => handleStatus('error'), VIDEO_LOAD_TIMEOUT_MS);
+    const subscription = player.addListener('statusChange', ({ status }) => handleStatus(status));
+    handleStatus(player.status);
+
+    function handleStatus(status: VideoPlayer['status']) {
+      if (status !== 'readyToPlay' && status !== 'error') return;
+      clearTimeout(timer);
+      subscription.remove();
+      if (status === 'readyToPlay') resolve();
+      else reject(new Error(`The video failed to load or exceeded ${VIDEO_LOAD_TIMEOUT_MS} ms`));
+    }
+  });
+}
+
 async function createVideoThumbnail(uri: string, maxSize: number): Promise<MediaFile> {
-  const player = createVideoPlayer(null);
+  const player = createVideoPlayer(uri);
   try {
-    // iOS returns no thumbnails until the player holds the item.
-    await player.replaceAsync(uri);
+    await waitUntilLoaded(player);
     const [frame] = await player.generateThumbnailsAsync([0], { maxWidth: maxSize, maxHeight: maxSize });
     if (!frame) throw new Error('generateThumbnailsAsync returned no frame');
     return await renderImage(frame, { format: SaveFormat.JPEG, compress: THUMBNAIL_QUALITY }).finally(() =>
@@ -80,6 +98,8 @@ async function createVideoThumbnail(uri: string, maxSize: number): Promise<Media
 
 export function createMediaAdapter(): MediaPort {
   return {
+    canRecordVideo: Platform.OS === 'android',
+
     async pickMedia(source) {
       // The system photo picker needs no permission.
       if (source === 'library') {

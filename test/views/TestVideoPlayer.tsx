@@ -1,3 +1,5 @@
-export function TestVideoPlayer() {
-  return null;
+import { View } from 'react-native';
+
+export function TestVideoPlayer(props) {
+  return <View testID="video-player" {...props} />;
 }

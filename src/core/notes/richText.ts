@@ -56,3 +56,31 @@ export function getMediaIds(node: RichTextNode): string[] {
 export function createMediaNode(attachmentId: string): RichTextNode {
   return { type: 'media', attrs: { attachmentId } };
 }
+
+/** What a block costs in `truncateDocument`, in characters: about one line. */
+const BLOCK_LENGTH = 30;
+
+/** Returns the start of `document`, holding about `maxLength` characters. */
+export function truncateDocument(document: RichTextNode, maxLength: number) {
+  let remainingLength = maxLength;
+  let isTruncated = false;
+
+  function truncateNode(node: RichTextNode): RichTextNode {
+    if (node.text !== undefined) {
+      const text = node.text.slice(0, remainingLength);
+      isTruncated ||= text.length < node.text.length;
+      remainingLength -= text.length;
+      return { ...node, text };
+    }
+    const content: RichTextNode[] = [];
+    for (const child of node.content ?? []) {
+      isTruncated ||= remainingLength <= 0;
+      if (isTruncated) break;
+      content.push(truncateNode(child));
+    }
+    remainingLength -= BLOCK_LENGTH;
+    return { ...node, content };
+  }
+
+  return { document: truncateNode(document), isTruncated };
+}

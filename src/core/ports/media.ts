@@ -16,6 +16,8 @@ export interface MediaFile {
 export type MediaPickResult = { status: 'finished'; files: MediaFile[] } | { status: 'cameraDenied' };
 
 export interface MediaPort {
+  /** False on iOS, where recording needs the microphone permission that the app does not hold. */
+  canRecordVideo: boolean;
   /** Opens system UI; call it inside `AutoLock.runWithSystemUi`. */
   pickMedia(source: MediaSource): Promise<MediaPickResult>;
   /** Writes the pixels, upright and without metadata, to a new file: PNG for a PNG, otherwise JPEG. */

@@ -1,3 +1,2 @@
-export function RichTextEditor() {
-  return null;
-}
+// A DOM component may have only a default export.
+export { default as RichTextEditor } from './page/TiptapEditor';
