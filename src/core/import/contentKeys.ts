@@ -23,7 +23,7 @@ export function getEntryKey(entry: EntryContent, otp: OtpParameters | null): str
   return JSON.stringify([
     entry.title,
     entry.notes,
-    entry.customFields.map(({ name, value }) => [name, value]),
+    entry.customFields.map(({ name, value }) => JSON.stringify([name.toLowerCase(), value])).sort(),
     getTypeValues(entry),
     otp && getCodeIdentity(otp),
   ]);

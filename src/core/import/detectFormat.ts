@@ -9,7 +9,8 @@ function explainRefusal(file: InputFile): ImportError {
   if (text === null && !isBinary(file.bytes)) {
     return new ImportError('notUtf8', 'the text encoding is neither UTF-8 nor UTF-16');
   }
-  if (text !== null && /^\s*[[{]/.test(text) && file.getJson() === undefined) {
+  const isMeantAsJson = file.extension === 'json' || /^\s*[[{]/.test(text ?? '');
+  if (isMeantAsJson && file.getJson() === undefined) {
     return new ImportError('damaged', 'the JSON is truncated or invalid');
   }
   return new ImportError('unknownFormat', 'no importer recognises the file');

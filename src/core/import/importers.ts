@@ -13,6 +13,6 @@ export const IMPORTERS: readonly Importer[] = [
   createCsvArchiveImporter('dashlane-zip', /^([^/]+\/)?(credentials|securenotes)\.csv$/i),
   createCsvArchiveImporter('safari-zip', /^([^/]+\/)?Passwords\.csv$/),
   ...CSV_IMPORTERS,
-  ...EXCHANGE_IMPORTERS,
   assignedCsvImporter,
+  ...EXCHANGE_IMPORTERS,
 ];

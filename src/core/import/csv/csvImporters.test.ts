@@ -14,6 +14,7 @@ test.each([
   ['CR CR LF', CLEAN_TABLE.replaceAll('\n', '\r\r\n')],
   ['mixed line endings', CLEAN_TABLE.replace('007\n', '007\r\n')],
   ['semicolons', CLEAN_TABLE.replaceAll(',', ';')],
+  ['a space after each comma', CLEAN_TABLE.replaceAll(',', ', ')],
   ['tabs', CLEAN_TABLE.replaceAll(',', '\t')],
   ['a separator hint', `sep=;\n${CLEAN_TABLE.replaceAll(',', ';')}`],
   ['a title row', `My passwords,,,\n\n${CLEAN_TABLE}`],
@@ -43,6 +44,10 @@ test('returns any quoted password unchanged', async () => {
       },
     ),
   );
+});
+
+test('keeps the leading space of a password when the header has no spaces', async () => {
+  expect(await parseTable('name,password\nLab, pw')).toMatchObject([{ password: ' pw' }]);
 });
 
 test('keeps an unknown column as a custom field', async () => {
@@ -88,6 +93,11 @@ describe('without a recognised header', () => {
     expect(await parseTable(table, { columnAssignment: { hasHeaderRow: true, fields } })).toMatchObject([
       { title: 'Bank', customFields: [{ name: 'Blue', value: 'red' }] },
     ]);
+  });
+
+  test('does not take a table with code links for a list of links', async () => {
+    const { error } = await parseContent('table.csv', 'Lab,me,pw,otpauth://totp/Lab?secret=MFRGGZDF');
+    expect(error.reason).toBe('columnsRequired');
   });
 
   test('does not take a later record for the header', async () => {

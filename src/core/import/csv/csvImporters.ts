@@ -8,6 +8,7 @@ import { CSV_DIALECTS, GENERIC_DIALECT } from './dialects';
 
 const TABLE_EXTENSIONS = ['csv', 'tsv'];
 const DOCUMENT_EXTENSIONS = ['md', 'markdown', 'enex'];
+const LINK_LIST_PATTERN = /^\s*otpauth/i;
 
 const layoutsByFile = new WeakMap<InputFile, CsvLayout | null>();
 
@@ -32,7 +33,10 @@ export const CSV_IMPORTERS: readonly Importer[] = [
 /** Accepts any table, and asks the user to assign its columns. */
 export const assignedCsvImporter: Importer = {
   format: 'generic-csv',
-  detectFile: (file) => TABLE_EXTENSIONS.includes(file.extension) && findTable(file.getText() ?? '') !== null,
+  detectFile(file) {
+    const text = TABLE_EXTENSIONS.includes(file.extension) && !file.getJson() ? file.getText() : null;
+    return text !== null && !LINK_LIST_PATTERN.test(text) && findTable(text) !== null;
+  },
   readItems,
 };
 

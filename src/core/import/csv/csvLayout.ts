@@ -52,13 +52,23 @@ function readHeaderRow(row: CsvRow, delimiter: string): CsvLayout | null {
   return { dialect, delimiter, headerLineNumber: row.lineNumber, columns };
 }
 
+/** A space belongs to the delimiter only when it follows every delimiter, in the header and the first records. */
+function applySeparatorSpace(text: string, layout: CsvLayout): CsvLayout {
+  const delimiter = `${layout.delimiter} `;
+  const rows = readSampleRows(text, delimiter).filter(
+    ({ lineNumber }) => lineNumber >= layout.headerLineNumber,
+  );
+  const isSpaced = rows.length > 0 && rows.every(({ cells }) => cells.length === layout.columns.length);
+  return (isSpaced && rows[0] && readHeaderRow(rows[0], delimiter)) || layout;
+}
+
 /** Finds a recognised header. Only title rows may precede it, so no record is ever skipped. */
 export function detectLayout(text: string): CsvLayout | null {
   for (const delimiter of DELIMITERS) {
     let titleCellCount = 0;
     for (const row of readSampleRows(text, delimiter)) {
       const layout = countFilledCells(row) > titleCellCount ? readHeaderRow(row, delimiter) : null;
-      if (layout) return layout;
+      if (layout) return applySeparatorSpace(text, layout);
       titleCellCount = Math.max(titleCellCount, countFilledCells(row));
       if (titleCellCount > MAX_TITLE_ROW_CELL_COUNT) break;
     }

@@ -47,8 +47,13 @@ function readRecord(cells: readonly string[], columns: readonly CsvColumn[]): So
 }
 
 /** A surplus cell means that an unquoted delimiter shifted the columns; a lone cell is not a record. */
-function isMisaligned({ cells }: CsvRow, columns: readonly CsvColumn[]): boolean {
-  return cells.length === 1 || cells.slice(columns.length).some((cell) => cell.trim() !== '');
+function isMisaligned({ cells }: CsvRow, { columns, delimiter }: CsvLayout): boolean {
+  const lacksSeparatorSpace = delimiter.endsWith(' ') && cells.length < columns.length;
+  return (
+    lacksSeparatorSpace ||
+    cells.length === 1 ||
+    cells.slice(columns.length).some((cell) => cell.trim() !== '')
+  );
 }
 
 /** Only a first column is certain not to hold part of a shifted password. */
@@ -75,7 +80,7 @@ export function readCsvItems(
 
   return collectItems(rows, yieldIfDue, (row) => {
     if (isRepeatedHeader(row, columns)) return [];
-    if (isMisaligned(row, columns)) return rejectRecord(describeRow(row, columns));
+    if (isMisaligned(row, layout)) return rejectRecord(describeRow(row, columns));
     const record = readRecord(row.cells, columns);
     const getCell = (header: string) => row.cells[indexesByHeader.get(header) ?? -1] ?? '';
     const result = dialect.refineRecord ? dialect.refineRecord(record, getCell) : record;

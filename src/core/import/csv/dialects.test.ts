@@ -99,6 +99,12 @@ test('infers the types of a NordPass export without a type column', async () => 
   expect(items.map(({ kind }) => kind)).toEqual(['card', 'note']);
 });
 
+test('reads a card number that a spreadsheet saved with a decimal point', async () => {
+  expect(await parseLines(NORDPASS_HEADER, 'Card,,,,,,4242424242424242.0,,,')).toMatchObject([
+    { number: '4242424242424242' },
+  ]);
+});
+
 test('reads a Proton Pass card from the JSON in its note', async () => {
   const row = 'creditCard,Card,,,"{""number"":""4242"",""pin"":""99"",""note"":""spare""}",';
   expect(await parseLines('type,name,url,password,note,totp', row)).toMatchObject([

@@ -15,7 +15,14 @@ import {
   type SourceField,
   type SourceRecord,
 } from './sourceRecord';
-import { createListSchema, getNestedValue, isObject, parseTimestamp, textSchema } from './sourceValues';
+import {
+  booleanSchema,
+  createListSchema,
+  getNestedValue,
+  isObject,
+  parseTimestamp,
+  textSchema,
+} from './sourceValues';
 
 const RECORD_TYPES: Record<number, SourceRecord['type']> = {
   1: 'login',
@@ -59,7 +66,7 @@ const itemSchema = z.looseObject({
   type: z.coerce.number(),
   name: textSchema,
   notes: textSchema,
-  favorite: z.boolean().nullish(),
+  favorite: booleanSchema,
   folderId: textSchema,
   collectionIds: createListSchema(textSchema),
   creationDate: textSchema,
@@ -139,7 +146,7 @@ function convertItem(value: unknown, groupNamesById: ReadonlyMap<string, string>
     title: item.name,
     notes: item.notes,
     categoryName: groupNamesById.get(item.folderId) ?? groupNamesById.get(item.collectionIds[0] ?? '') ?? '',
-    isFavorite: item.favorite ?? false,
+    isFavorite: item.favorite,
     createdAt: parseTimestamp(item.creationDate),
     updatedAt: parseTimestamp(item.revisionDate),
     fields: readFields(item),

@@ -84,7 +84,8 @@ function convertLogin(record: SourceRecord, pool: FieldPool): ImportedItem[] {
 
 function convertCard(record: SourceRecord, pool: FieldPool): ImportedItem {
   const common = getCommonFields(record);
-  const number = normalizeCardNumber(pool.takeText('cardNumber'));
+  // A spreadsheet can save a whole number with a decimal point.
+  const number = normalizeCardNumber(pool.takeText('cardNumber').replace(/^(\d+)\.0+$/, '$1'));
   const expiry = pool.takeParsed('cardExpiry', parseCardExpiry);
   const holder = pool.takeText('holder');
   const brand = pool.takeText('brand') || detectCardBrand(number);

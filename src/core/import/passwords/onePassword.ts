@@ -14,6 +14,7 @@ import {
   type SourceRecord,
 } from './sourceRecord';
 import {
+  booleanSchema,
   createListSchema,
   formatFieldName,
   getNestedValue,
@@ -68,11 +69,11 @@ const sectionFieldSchema = z.object({
 
 const itemSchema = z.object({
   categoryUuid: z.string(),
-  favIndex: z.number().nullish(),
+  favIndex: textSchema,
   createdAt: textSchema,
   updatedAt: textSchema,
   state: textSchema,
-  trashed: z.boolean().nullish(),
+  trashed: booleanSchema,
   overview: z.object({
     title: textSchema,
     url: textSchema,
@@ -149,7 +150,7 @@ function convertItem(element: unknown, vaultName: string): ImportedItem[] {
     title: item.overview.title,
     notes: details.notesPlain,
     categoryName: vaultName,
-    isFavorite: !!item.favIndex,
+    isFavorite: Number(item.favIndex) > 0,
     createdAt: parseTimestamp(item.createdAt),
     updatedAt: parseTimestamp(item.updatedAt),
     fields: readFields(item),

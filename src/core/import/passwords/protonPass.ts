@@ -14,9 +14,16 @@ import {
   type SourceField,
   type SourceRecord,
 } from './sourceRecord';
-import { createListSchema, getNestedValue, isObject, parseTimestamp, textSchema } from './sourceValues';
+import {
+  booleanSchema,
+  createListSchema,
+  getNestedValue,
+  isObject,
+  parseTimestamp,
+  textSchema,
+} from './sourceValues';
 
-const TRASHED_STATE = 2;
+const TRASHED_STATE = '2';
 
 export const PROTON_RECORD_TYPES = new Map<string, SourceRecord['type']>([
   ['login', 'login'],
@@ -81,8 +88,8 @@ const exportSchema = z.object({
 });
 
 const itemSchema = z.object({
-  state: z.number().nullish(),
-  pinned: z.boolean().nullish(),
+  state: textSchema,
+  pinned: booleanSchema,
   aliasEmail: textSchema,
   createTime: textSchema,
   modifyTime: textSchema,
@@ -101,11 +108,11 @@ function convertItem(value: unknown, vaultName: string): ImportedItem[] {
   if (item.state === TRASHED_STATE) return [];
   const { type, metadata, content, extraFields } = item.data;
   return convertRecord({
-    type: PROTON_RECORD_TYPES.get(type.toLowerCase()) ?? 'other',
+    type: PROTON_RECORD_TYPES.get(type.trim().toLowerCase()) ?? 'other',
     title: metadata.name,
     notes: metadata.note,
     categoryName: vaultName,
-    isFavorite: item.pinned ?? false,
+    isFavorite: item.pinned,
     createdAt: parseTimestamp(item.createTime),
     updatedAt: parseTimestamp(item.modifyTime),
     fields: [

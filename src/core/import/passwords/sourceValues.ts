@@ -45,6 +45,8 @@ export function parseBoolean(text: string): boolean {
   return /^(1|true|yes)$/i.test(text.trim());
 }
 
+export const booleanSchema = textSchema.transform(parseBoolean);
+
 /** Reads a number or an English month name. */
 export function parseMonth(text: string): number | null {
   const month = /^\d{1,2}$/.test(text)
