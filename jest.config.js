@@ -24,16 +24,19 @@ const TRANSFORMED_PACKAGES = [
   'entities',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
+/** Selects the Babel profile that Metro uses for the phone. */
+const HERMES_CALLER = { name: 'metro', bundler: 'jest', platform: 'ios', engine: 'hermes' };
 const roots = ['<rootDir>/src', '<rootDir>/test'];
 
 function createPhoneProject(displayName, { watchPlugins, ...preset }) {
-  const babelTransform = preset.transform['\\.[jt]sx?$'];
+  const [transformer, options] = preset.transform['\\.[jt]sx?$'];
+  const babelTransform = [transformer, { ...options, caller: { ...options.caller, engine: 'hermes' } }];
   return {
     ...preset,
     displayName,
     roots,
     testMatch: ['**/*.test.tsx', '**/src/adapters/**/*.test.ts'],
-    transform: { ...preset.transform, '\\.mjs$': babelTransform },
+    transform: { ...preset.transform, '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns,
     setupFilesAfterEnv: ['<rootDir>/test/setUpPhonePreset.ts'],
   };
@@ -49,7 +52,7 @@ module.exports = {
       roots,
       testMatch: ['**/*.test.ts'],
       testPathIgnorePatterns: ['/src/adapters/'],
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: HERMES_CALLER }] },
       transformIgnorePatterns,
       setupFilesAfterEnv: ['<rootDir>/test/setUpPropertyTests.ts'],
     },

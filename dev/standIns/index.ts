@@ -31,7 +31,7 @@ export function createStandIns(storage: StandInStorage = createMemoryStorage()) 
     media: createMediaStandIn(context),
     memoryHardKdf: createMemoryHardKdfStandIn(),
     notifications: createNotificationsStandIn(context),
-    scanner: createScannerStandIn(context),
+    scanner: createScannerStandIn(),
     system: createSystemStandIn(),
   } satisfies Ports;
 }

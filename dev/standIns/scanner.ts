@@ -1,5 +1,4 @@
 import type { ScannerPort } from '../../src/core/ports/scanner';
-import type { StandInContext } from './context';
 
 export interface ScannerStandIn extends ScannerPort {
   isCameraAllowed: boolean;
@@ -10,7 +9,7 @@ export interface ScannerStandIn extends ScannerPort {
 }
 
 /** `scanPickedImage` acts as a cancelled picker until the preview or a test assigns its own. */
-export function createScannerStandIn(context: StandInContext): ScannerStandIn {
+export function createScannerStandIn(): ScannerStandIn {
   const listeners = new Set<(text: string) => void>();
   const standIn: ScannerStandIn = {
     isCameraAllowed: true,
