@@ -3,6 +3,7 @@ import { DecryptionError, SecretKey, withKey } from '../crypto/secretKey';
 import type { Ports } from '../ports';
 import { hasMinimumLength } from '../session/newPassword';
 import type { UnlockedVault } from '../session/unlockedVault';
+import { ignoreDamage } from '../storage/errors';
 import { getNextUpdatedAt } from '../storage/recordType';
 import { type NoteLock, noteType, noteVersionType } from './note';
 import { encodeBody, type NoteAccess, type NoteKey } from './noteBody';
@@ -136,7 +137,7 @@ export class NoteLockService {
       await store.transact(async (transaction) => {
         for (const { id, lockMode } of store.getSummaries(noteType)) {
           const note =
-            lockMode === 'biometric' ? await store.findRecord(noteType, id).catch(() => null) : null;
+            lockMode === 'biometric' ? await store.findRecord(noteType, id).catch(ignoreDamage) : null;
           if (note?.lock.mode !== 'biometric') continue;
           const keystoreWrappedKey = await withKey(this.importRecoveryKey(note.lock.recoveryKey), (key) =>
             keystoreKey.wrapKey(key, getAssociatedData(id)),

@@ -138,6 +138,7 @@ function NoteBrowser() {
         <NoteGrid
           key={`${filter.folderId}/${filter.color}`}
           notes={notes}
+          terms={terms}
           getExcerpt={getExcerpt}
           selectedIds={selectedIds}
           onToggleSelection={toggleSelection}

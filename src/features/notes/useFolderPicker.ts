@@ -4,7 +4,8 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { useTranslation } from 'react-i18next';
 
 import { folderType, MAX_FOLDER_NAME_LENGTH } from '../../core/notes/folder';
-import { FolderService, sortFolders } from '../../core/notes/folderService';
+import { FolderService } from '../../core/notes/folderService';
+import { sortBySortOrder } from '../../core/storage/sortOrder';
 import { chooseOption } from '../../ui/dialogs';
 import { promptForName } from '../organize/promptForName';
 import { useService, useSummaries } from '../shell/vaultHooks';
@@ -15,7 +16,7 @@ const NEW_FOLDER = Symbol('newFolder');
 export function useFolderPicker() {
   const { t } = useTranslation();
   const folderService = useService(FolderService);
-  const folders = sortFolders(useSummaries(folderType));
+  const folders = sortBySortOrder(useSummaries(folderType));
 
   async function promptForFolder(): Promise<string | undefined> {
     const name = await promptForName({ title: t('notes.folders.create'), maxLength: MAX_FOLDER_NAME_LENGTH });

@@ -13,6 +13,7 @@ import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { radius, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { MatchHighlight } from '../../search/MatchHighlight';
 import { useFormatters } from '../../shell/useFormatters';
 import { useService } from '../../shell/vaultHooks';
 import { useNoteTaskCount } from '../../tasks/useNoteTaskCount';
@@ -35,6 +36,8 @@ function Cover({ noteId, coverId }: { noteId: string; coverId: string }) {
 interface NoteCardProps {
   note: NoteSummary;
   excerpt: string;
+  /** The search terms to highlight. */
+  terms: readonly string[];
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
   onPress: (noteId: string) => void;
@@ -44,6 +47,7 @@ interface NoteCardProps {
 export const NoteCard = memo(function NoteCard({
   note,
   excerpt,
+  terms,
   isSelected,
   onPress,
   onLongPress,
@@ -83,7 +87,7 @@ export const NoteCard = memo(function NoteCard({
       {coverId !== null && <Cover noteId={id} coverId={coverId} />}
       {!!title && (
         <Text variant="headline" numberOfLines={2}>
-          {title}
+          <MatchHighlight text={title} terms={terms} />
         </Text>
       )}
       {isLocked && (
@@ -96,7 +100,7 @@ export const NoteCard = memo(function NoteCard({
       )}
       {!!excerpt && (
         <Text variant="secondary" color={title ? 'textMuted' : 'text'} numberOfLines={coverId ? 2 : 4}>
-          {excerpt}
+          <MatchHighlight text={excerpt} terms={terms} />
         </Text>
       )}
       <View style={[styles.row, styles.footer]}>

@@ -17,6 +17,7 @@ function openNote(noteId: string): void {
 
 interface NoteGridProps {
   notes: readonly NoteSummary[];
+  terms: readonly string[];
   getExcerpt: (note: NoteSummary) => string;
   /** Empty outside selection mode. */
   selectedIds: ReadonlySet<string>;
@@ -24,7 +25,14 @@ interface NoteGridProps {
   header: ReactElement;
 }
 
-export function NoteGrid({ notes, getExcerpt, selectedIds, onToggleSelection, header }: NoteGridProps) {
+export function NoteGrid({
+  notes,
+  terms,
+  getExcerpt,
+  selectedIds,
+  onToggleSelection,
+  header,
+}: NoteGridProps) {
   const { fontScale } = useWindowDimensions();
   const isSelecting = selectedIds.size > 0;
   return (
@@ -37,6 +45,7 @@ export function NoteGrid({ notes, getExcerpt, selectedIds, onToggleSelection, he
       renderItem={({ item }) => (
         <NoteCard
           note={item}
+          terms={terms}
           excerpt={getExcerpt(item)}
           isSelected={isSelecting ? selectedIds.has(item.id) : undefined}
           onPress={isSelecting ? onToggleSelection : openNote}
