@@ -31,3 +31,8 @@ export function resolveLanguage(preferredTags: readonly string[]): Language {
 export function isRightToLeftLanguage(language: string): boolean {
   return language === 'ar';
 }
+
+/** The bundled fonts cover Latin, Greek and Cyrillic only. */
+export function needsSystemFont(language: string): boolean {
+  return ['ar', 'hi', 'ja', 'zh-Hans'].includes(language);
+}

@@ -14,3 +14,6 @@ export const RightToLeftContext = createContext(false);
 export function useIsRightToLeft(): boolean {
   return use(RightToLeftContext);
 }
+
+/** True for a language whose script Inter does not cover. */
+export const SystemFontContext = createContext(false);

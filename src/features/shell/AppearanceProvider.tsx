@@ -7,8 +7,8 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { changeLanguage } from '../../i18n';
-import { isRightToLeftLanguage, resolveLanguage } from '../../i18n/languages';
-import { RightToLeftContext, ThemeContext } from '../../ui/theme';
+import { isRightToLeftLanguage, needsSystemFont, resolveLanguage } from '../../i18n/languages';
+import { RightToLeftContext, SystemFontContext, ThemeContext } from '../../ui/theme';
 import { darkTheme, lightTheme } from '../../ui/tokens';
 import { useMetaValue, usePorts } from './appContext';
 
@@ -47,7 +47,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
               style={[styles.root, { direction, backgroundColor: theme.colors.background }]}
             >
               <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-              {children}
+              <SystemFontContext value={needsSystemFont(i18n.language)}>{children}</SystemFontContext>
             </GestureHandlerRootView>
           </LocaleProvider>
         </ThemeProvider>

@@ -46,6 +46,7 @@ interface PasswordFormProps {
   onSubmit: (password: string) => Promise<unknown>;
   wrongPasswordText?: string;
   autoFocus?: boolean;
+  isDestructive?: boolean;
 }
 
 /** Asks for an existing password, with its error, busy and lockout states. */
@@ -56,6 +57,7 @@ export function PasswordForm({
   onSubmit,
   wrongPasswordText,
   autoFocus,
+  isDestructive,
 }: PasswordFormProps) {
   const { t } = useTranslation();
   const { system } = usePorts();
@@ -96,7 +98,13 @@ export function PasswordForm({
           setError(undefined);
         }}
       />
-      <Button label={submitLabel} onPress={submitPassword} isBusy={isBusy} isDisabled={!!lockout} />
+      <Button
+        variant={isDestructive ? 'destructive' : 'primary'}
+        label={submitLabel}
+        onPress={submitPassword}
+        isBusy={isBusy}
+        isDisabled={!!lockout}
+      />
       {lockout && <LockoutBanner lockout={lockout} />}
     </View>
   );

@@ -12,6 +12,7 @@ interface AuthenticationOptions {
   /** Why the user is asked. */
   message: string;
   submitLabel?: string;
+  isDestructive?: boolean;
 }
 
 interface AuthenticationSheetProps extends AuthenticationOptions {
@@ -24,6 +25,7 @@ function AuthenticationSheet({
   title,
   message,
   submitLabel,
+  isDestructive,
   allowsBiometric,
   onPassword,
   onBiometric,
@@ -37,6 +39,7 @@ function AuthenticationSheet({
         scope="master"
         label={t('vault.masterPassword')}
         submitLabel={submitLabel ?? t('common.continue')}
+        isDestructive={isDestructive}
         autoFocus={!usesBiometric}
         onSubmit={async (password) => {
           await credentials.verifyPassword(password);
