@@ -12,6 +12,7 @@ import {
   type AutomaticBackupState,
   RETAINED_FILE_COUNT,
 } from '../../core/backup/automaticBackup';
+import { otpAccountType } from '../../core/otp/otpAccount';
 import type { PickedDirectory } from '../../core/ports/documents';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -20,6 +21,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { showToast } from '../../ui/toast';
+import { useCodesGate } from '../authenticator/useCodesGate';
 import { NavigationHeader } from '../shell/headers';
 import { useAction } from '../shell/useAction';
 import { useFormatters } from '../shell/useFormatters';
@@ -40,6 +42,11 @@ function StatusScreen({ header, state, isRunning, onRun }: StatusScreenProps) {
   const { formatNumber, formatRelativeDateTime } = useFormatters();
   const automaticBackup = useService(AutomaticBackup);
   const { directory, files, lastBackup, hasFailed } = state;
+  // This screen asks for no password, so "Lock codes" also covers the names of accounts.
+  const codesGate = useCodesGate();
+  const omittedItems = lastBackup?.omittedItems.map((item) =>
+    item.type === otpAccountType.name && !codesGate.isOpen ? { ...item, name: '••••••' } : item,
+  );
 
   const [turnOff] = useAction(async () => {
     const isConfirmed = await confirmAction({
@@ -56,7 +63,7 @@ function StatusScreen({ header, state, isRunning, onRun }: StatusScreenProps) {
       const message = t('backup.automatic.failedMessage');
       return { icon: TriangleAlert, color: 'red', title: t('backup.automatic.failedTitle'), message };
     }
-    if (lastBackup?.omittedItems.length) {
+    if (omittedItems?.length) {
       const message = t('backup.export.incompleteMessage');
       return { icon: TriangleAlert, color: 'orange', title: t('backup.export.incompleteTitle'), message };
     }
@@ -67,7 +74,7 @@ function StatusScreen({ header, state, isRunning, onRun }: StatusScreenProps) {
   return (
     <ReportScreen
       header={header}
-      omittedItems={lastBackup?.omittedItems}
+      omittedItems={omittedItems}
       footer={
         <>
           <Button label={t('backup.automatic.runNow')} onPress={onRun} isBusy={isRunning} />

@@ -1,10 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import type { LucideIcon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
 import { IconTile, type TileColor } from '../../ui/Tile';
-import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { PageHeading } from '../settings/PageHeading';
 
 interface StatusHeadingProps {
   icon: LucideIcon;
@@ -17,19 +14,6 @@ interface StatusHeadingProps {
 export function StatusHeading({ icon, color, title, message }: StatusHeadingProps) {
   useAnnouncement(title);
   return (
-    <View style={styles.heading}>
-      <IconTile icon={icon} color={color} size={72} />
-      <Text role="heading" variant="title" isCentered style={styles.title}>
-        {title}
-      </Text>
-      <Text color="textMuted" isCentered>
-        {message}
-      </Text>
-    </View>
+    <PageHeading emblem={<IconTile icon={icon} color={color} size={72} />} title={title} message={message} />
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.sm, padding: spacing.md },
-  title: { marginTop: spacing.sm },
-});
