@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { PageHeading } from '../../ui/PageHeading';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
@@ -14,7 +15,6 @@ import { useSession } from '../shell/appContext';
 import { NavigationHeader } from '../shell/headers';
 import { useAction } from '../shell/useAction';
 import { requestMasterPassword } from '../unlock/requestAuthentication';
-import { PageHeading } from './PageHeading';
 
 const CONFIRMATION_WORD = 'DELETE';
 

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TRASH_KINDS, TrashService } from '../../core/trash/trashService';
+import { TRASH_KINDS, type TrashKind, TrashService } from '../../core/trash/trashService';
 import { Button } from '../../ui/Button';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { confirmAction } from '../../ui/dialogs';
@@ -34,8 +34,12 @@ export function TrashScreen() {
     .filter((kind) => codesGate.isOpen || kind !== 'otpAccount')
     .map((kind) => ({ key: kind, title: t(KIND_TITLE_KEYS[kind]), items: itemsByKind[kind] }));
 
+  const [purgeItems, isEmptying] = useAction((idsByKind: Partial<Record<TrashKind, string[]>>) =>
+    trash.purgeItems(idsByKind),
+  );
+
   // Only the listed items are deleted, never those behind the filter or the codes gate.
-  const [emptyTrash, isEmptying] = useAction(async () => {
+  async function emptyTrash() {
     const isConfirmed = await confirmAction({
       title: t('settings.trash.emptyConfirmation', {
         count: sections.reduce((count, { items }) => count + items.length, 0),
@@ -44,11 +48,9 @@ export function TrashScreen() {
       confirmLabel: t('settings.trash.deleteForGood'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    await trash.purgeItems(
-      Object.fromEntries(sections.map(({ key, items }) => [key, items.map(({ id }) => id)])),
-    );
-  });
+    if (isConfirmed)
+      purgeItems(Object.fromEntries(sections.map(({ key, items }) => [key, items.map(({ id }) => id)])));
+  }
 
   return (
     <Screen
@@ -61,7 +63,7 @@ export function TrashScreen() {
               isCompact
               label={t('settings.trash.empty')}
               isBusy={isEmptying}
-              onPress={emptyTrash}
+              onPress={() => void emptyTrash()}
             />
           )}
         </NavigationHeader>

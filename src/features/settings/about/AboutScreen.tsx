@@ -10,11 +10,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AppIcon } from '../../../ui/AppIcon';
 import { Card } from '../../../ui/Card';
+import { PageHeading } from '../../../ui/PageHeading';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { NavigationHeader } from '../../shell/headers';
-import { PageHeading } from '../PageHeading';
 
 const PRIVACY_FACTS = [
   { key: 'encrypted', icon: LockKeyhole },

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { Card } from '../../../ui/Card';
 import { Row } from '../../../ui/Row';
 import { Screen } from '../../../ui/Screen';
 import { SectionedList } from '../../../ui/SectionedList';
@@ -29,11 +30,13 @@ interface LicenceData {
 function showLicenceText({ id, licence, paragraphIndexes }: LicensedPackage, paragraphs: readonly string[]) {
   void presentSheet(() => (
     <SheetContent title={id} message={licence}>
-      {paragraphIndexes.map((paragraphIndex, position) => (
-        <Text key={position} variant="secondary">
-          {paragraphs[paragraphIndex]}
-        </Text>
-      ))}
+      <Card isPadded>
+        {paragraphIndexes.map((paragraphIndex, position) => (
+          <Text key={position} variant="secondary">
+            {paragraphs[paragraphIndex]}
+          </Text>
+        ))}
+      </Card>
     </SheetContent>
   ));
 }

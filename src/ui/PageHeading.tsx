@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import { Text } from './Text';
+import { spacing } from './tokens';
 
+/** Introduces a screen with a centred emblem, title and message. */
 export function PageHeading({
   emblem,
   title,
