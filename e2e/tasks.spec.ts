@@ -1,0 +1,67 @@
+import { expect, test } from './app';
+
+const START_TIME = new Date('2027-03-10T10:00:00+01:00');
+
+const getTray = (app) => app.controls.getByRole('group', { name: 'Notification tray' }).getByRole('button');
+const getSchedule = (app) => app.controls.getByLabel('Scheduled notifications');
+
+/** Adds a task that is due in 10 minutes, with a reminder 5 minutes before. */
+async function addTaskWithReminder(app, title) {
+  await app.pressControl('New task');
+  await app.fillField('Title', title);
+  await app.pressControl(/^Due/);
+  await app.fillField('Time', '10:10');
+  await app.pressControl('Done');
+  await app.pressControl(/^Reminder/);
+  await app.pressControl('5 min before', 'radio');
+  await app.pressControl('Save');
+  await expect(app.getControl(title, 'checkbox')).toBeVisible();
+}
+
+test.beforeEach(async ({ app, page }) => {
+  await page.clock.setFixedTime(START_TIME);
+  await app.createVault();
+  await app.openTab('Tasks');
+});
+
+test('acceptance check 9: a reminder appears after 5 minutes in the background, and ticking cancels it', async ({
+  app,
+  page,
+}) => {
+  await addTaskWithReminder(app, 'Call the bank');
+  await addTaskWithReminder(app, 'Book the table');
+  await expect(getSchedule(app)).toHaveText('2 scheduled');
+  await app.pressControl('Book the table', 'checkbox');
+  await expect(getSchedule(app)).toHaveText('1 scheduled');
+
+  await app.pressDeviceControl('Send to background');
+  await page.clock.setFixedTime(new Date('2027-03-10T10:04:59+01:00'));
+  // The tray polls the stand-in, so an early delivery needs time to show.
+  await page.waitForTimeout(500);
+  await expect(getTray(app)).toHaveCount(0);
+  await page.clock.setFixedTime(new Date('2027-03-10T10:05:00+01:00'));
+  await expect(getTray(app)).toHaveText(['Task reminder: Call the bank']);
+});
+
+test('a tapped reminder opens its task after the overdue auto-lock', async ({ app }) => {
+  await addTaskWithReminder(app, 'Call the bank');
+  await expect(getSchedule(app)).toHaveText('1 scheduled');
+  await app.pressDeviceControl('Send to background');
+  await app.pressDeviceControl('Skip 5 minutes');
+  await getTray(app).click();
+  await app.unlockVault();
+  await expect(app.getField('Title')).toHaveValue('Call the bank');
+  await app.pressControl('Mark as done');
+  await expect(app.getControl('Call the bank', 'checkbox')).toBeChecked();
+});
+
+test('tasks regroup at midnight', async ({ app, page }) => {
+  await page.clock.setFixedTime(new Date('2027-03-10T23:59:59+01:00'));
+  await app.pressControl('New task');
+  await app.fillField('Title', 'Post the letter');
+  await app.pressControl('Tomorrow');
+  await app.pressControl('Save');
+  await expect(app.getControl('Upcoming', 'heading')).toBeVisible();
+  await page.clock.setFixedTime(new Date('2027-03-11T00:00:00+01:00'));
+  await expect(app.getControl('Today', 'heading')).toBeVisible();
+});
