@@ -135,8 +135,7 @@ export const evernoteImporter: Importer = {
   format: 'evernote-enex',
 
   detectFile: (file) =>
-    /^\s*(<[?!][^>]*>\s*)*<en-export\b/.test(file.getText()?.slice(0, 1024) ?? '') ||
-    listNotebookEntries(file).length > 0,
+    /^\s*<[^]*en-export\b/.test(file.getText()?.slice(0, 1024) ?? '') || listNotebookEntries(file).length > 0,
 
   async readItems(file, context) {
     const entries = listNotebookEntries(file);

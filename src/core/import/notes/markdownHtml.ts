@@ -33,9 +33,12 @@ const marked = new Marked({
     url: () => undefined,
   },
   renderer: {
-    // The default renderer drops a final empty line.
-    code: ({ text, lang = '' }) =>
-      `<pre><code class="language-${escapeHtml(lang)}">${escapeHtml(text)}\n</code></pre>`,
+    // An item's text is always a paragraph in the editor, also in a tight list.
+    listitem({ tokens }) {
+      const blocks = tokens.map((token) => (token.type === 'text' ? { ...token, type: 'paragraph' } : token));
+      return `<li>${this.parser.parse(blocks)}</li>`;
+    },
+    // The default adds a space that would become part of the item's text.
     checkbox: ({ checked }) => `<input type="checkbox"${checked ? ' checked' : ''}>`,
   },
 });
