@@ -34,6 +34,7 @@ test('passwords: list and details', async ({ app }) => {
   await app.pressDeviceControl('Send to background');
   await app.pressDeviceControl('Return to app');
   await app.captureScreen('passwords-code-offer');
+  await app.getText(/^Need the code/).waitFor({ state: 'hidden' });
   await app.pressControl(/^Password history/);
   await app.captureScreen('passwords-history');
   await dismissSheet(app);
@@ -43,6 +44,7 @@ test('passwords: list and details', async ({ app }) => {
   await app.pressControl(/^Hidden field/);
   await app.fillField('Field name', 'Recovery code');
   await app.fillField('Value', '7302-1184');
+  await app.getControl('Add a field').scrollIntoViewIfNeeded();
   await app.captureScreen('passwords-custom-field');
 });
 
@@ -62,6 +64,7 @@ test('passwords: empty state, generator and invalid input', async ({ app }) => {
 
   await app.pressControl('Add item');
   await app.pressControl(/^Login/);
+  await app.captureScreen('passwords-new-login');
   await app.pressControl('Generate');
   await app.captureScreen('generator-password');
   for (const name of ['Uppercase', 'Lowercase', 'Digits', 'Symbols']) await app.pressControl(name, 'switch');
@@ -69,4 +72,24 @@ test('passwords: empty state, generator and invalid input', async ({ app }) => {
   await app.pressControl('Passphrase', 'radio');
   await app.phone.getByTestId('generated-secret').waitFor();
   await app.captureScreen('generator-passphrase');
+  await app.pressControl('Recently copied');
+  await app.captureScreen('generator-history-empty');
+  await dismissSheet(app);
+  await app.pressControl('Copy');
+  await app.getText(/^Passphrase copied/).waitFor();
+  await app.getText(/^Passphrase copied/).waitFor({ state: 'hidden' });
+  await app.pressControl('Recently copied');
+  await app.captureScreen('generator-history');
+});
+
+test('passwords: a narrow phone', async ({ app, page }) => {
+  await app.loadSampleVault();
+  await page.addStyleTag({ content: '#phone { width: 320px !important; height: 640px !important; }' });
+  await app.openTab('Passwords');
+  await app.pressControl(/^Everyday card/);
+  await app.captureScreen('passwords-narrow-card');
+  await app.pressControl('Back');
+  await app.pressControl('More');
+  await app.pressControl('Generator');
+  await app.captureScreen('generator-narrow');
 });

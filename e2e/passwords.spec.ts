@@ -33,7 +33,9 @@ test('acceptance check 7: length 24 without symbols gives upper, lower and digit
   await app.pressControl('Symbols', 'switch');
   await expect(app.getText('Strong · 142 bits')).toBeVisible();
   await app.pressControl('Use');
-  await expect(app.getControl('Password', 'textbox')).toHaveValue(/^(?=.*[A-Z])(?=.*[a-z])(?=.*\d)[A-Za-z\d]{24}$/);
+  await expect(app.getControl('Password', 'textbox')).toHaveValue(
+    /^(?=.*[A-Z])(?=.*[a-z])(?=.*\d)[A-Za-z\d]{24}$/,
+  );
 });
 
 test('acceptance check 8: a copied password has left the clipboard after 31 seconds', async ({

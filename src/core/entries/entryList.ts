@@ -1,5 +1,6 @@
 import { compareText, filterByTerms, parseSearchTerms } from '../search/searchText';
 import type { UnlockedVault } from '../session/unlockedVault';
+import { sortBySortOrder } from '../storage/sortOrder';
 import { type Category, categoryType } from './category';
 import { type EntrySummary, entryType } from './entry';
 
@@ -22,12 +23,8 @@ function sortEntries(entries: EntrySummary[]): EntrySummary[] {
   return entries.sort((first, second) => compareText(first.searchText, second.searchText));
 }
 
-export function sortCategories(categories: readonly Category[]): Category[] {
-  return [...categories].sort((first, second) => first.sortOrder - second.sortOrder);
-}
-
 function groupEntries(entries: readonly EntrySummary[], categories: readonly Category[]) {
-  const categorySections = sortCategories(categories).map((category) => ({
+  const categorySections = sortBySortOrder(categories).map((category) => ({
     kind: 'category' as const,
     category,
     items: [] as EntrySummary[],

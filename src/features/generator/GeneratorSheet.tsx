@@ -1,4 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -14,10 +15,10 @@ import { StrengthBar } from '../../ui/StrengthBar';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
-import { useCopySecret } from '../shell/useCopySecret';
 import { STRENGTH_LEVELS } from '../unlock/StrengthMeter';
 import { PassphraseOptionCard, PasswordOptionCard } from './GeneratorOptionCards';
 import { useGenerator } from './useGenerator';
+import { useGeneratorHistory } from './useGeneratorHistory';
 
 /** Longer secrets use the smaller size, so that the card keeps its height while the slider moves. */
 const MAX_LARGE_SECRET_LENGTH = 24;
@@ -48,7 +49,7 @@ function SecretPreview({ secret }: { secret: GeneratedSecret }) {
 function GeneratorSheet({ onUse }: { onUse?: (password: string) => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const copySecret = useCopySecret();
+  const { storeAndCopySecret, showHistory } = useGeneratorHistory();
   const { options, secret, changeOptions, regenerateSecret } = useGenerator();
   const isPassword = options.mode === 'password';
   const OptionCard = isPassword ? PasswordOptionCard : PassphraseOptionCard;
@@ -63,7 +64,7 @@ function GeneratorSheet({ onUse }: { onUse?: (password: string) => void }) {
         label={t('common.copy')}
         variant={onUse ? 'secondary' : 'primary'}
         isDisabled={!secret}
-        onPress={() => secret && copySecret(modeLabels[options.mode], secret.value)}
+        onPress={() => secret && storeAndCopySecret(modeLabels[options.mode], secret.value)}
         style={styles.button}
       />
       {onUse && (
@@ -81,12 +82,19 @@ function GeneratorSheet({ onUse }: { onUse?: (password: string) => void }) {
     <SheetContent
       title={t('passwords.generator.title')}
       action={
-        <IconButton
-          icon={RefreshCw}
-          label={t('passwords.generator.regenerate')}
-          isDisabled={!secret}
-          onPress={regenerateSecret}
-        />
+        <>
+          <IconButton
+            icon={RotateCcwClock}
+            label={t('passwords.generatorHistory.title')}
+            onPress={showHistory}
+          />
+          <IconButton
+            icon={RefreshCw}
+            label={t('passwords.generator.regenerate')}
+            isDisabled={!secret}
+            onPress={regenerateSecret}
+          />
+        </>
       }
       footer={footer}
     >

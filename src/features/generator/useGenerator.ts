@@ -9,9 +9,9 @@ import { generatePassphrase, loadWordList } from '../../core/generator/passphras
 import { generatePassword } from '../../core/generator/password';
 import { usePorts } from '../shell/appContext';
 import { useErrorReporter } from '../shell/useAction';
-import { useFlushHandler, useSetting } from '../shell/vaultHooks';
+import { useSetting } from '../shell/vaultHooks';
 
-/** Generates a new secret whenever an option changes, and stores the options when the generator closes. */
+/** Generates a new secret whenever an option changes, and remembers the options. */
 export function useGenerator() {
   const { crypto } = usePorts();
   const reportError = useErrorReporter();
@@ -37,19 +37,17 @@ export function useGenerator() {
     if (needsWordList) loadWordList().then((words) => handleWordList(words), reportError);
   }, [needsWordList, reportError]);
 
-  // Remembering the options is best effort, and one write replaces one for each step of the slider.
-  async function rememberOptions() {
-    if (options !== storedOptions) await storeOptions(options).catch(() => undefined);
+  function changeOptions(changes: Partial<GeneratorOptions>) {
+    const nextOptions = { ...options, ...changes };
+    setResult(createResult(nextOptions, wordList));
+    // The options apply whether or not they can be remembered.
+    storeOptions(nextOptions).catch(() => undefined);
   }
-  const handleClose = useEffectEvent(rememberOptions);
-  useEffect(() => () => void handleClose(), []);
-  useFlushHandler(rememberOptions);
 
   return {
     options,
     secret,
+    changeOptions,
     regenerateSecret: () => setResult(createResult(options, wordList)),
-    changeOptions: (changes: Partial<GeneratorOptions>) =>
-      setResult(createResult({ ...options, ...changes }, wordList)),
   };
 }

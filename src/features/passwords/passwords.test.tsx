@@ -123,7 +123,7 @@ describe('form', () => {
     const { store } = await renderUnlockedApp({ href: '/entries/edit?type=card' });
     await fillField('Title', 'Card');
     await fillField('Card number', '4242-4242-4242-4241');
-    await screen.findByText(/may have a typo/);
+    await screen.findByText(/Possible typo/);
     expect(await saveNewEntry(store)).toMatchObject({ number: '4242424242424241', brand: 'Visa' });
   });
 
@@ -201,8 +201,9 @@ describe('form', () => {
 
 describe('generator', () => {
   async function openGenerator() {
-    await renderUnlockedApp({ href: '/entries/edit?type=login' });
+    const context = await renderUnlockedApp({ href: '/entries/edit?type=login' });
     await pressControl('Generate');
+    return context;
   }
 
   test('Use is disabled when every character set is off', async () => {
@@ -217,6 +218,19 @@ describe('generator', () => {
     await screen.findByText('Strong · 77 bits');
     await pressControl('Use');
     expect(await screen.findByDisplayValue(/^[a-z]+(-[a-z]+){5}$/)).toBeOnTheScreen();
+  });
+
+  test('a copied password can be recovered after a lock', async () => {
+    const { ports, session } = await openGenerator();
+    await pressControl('Copy');
+    await screen.findByText(/^Password copied/);
+    const password = await ports.clipboard.readText();
+    await act(() => session.lockVault('timeout'));
+    await unlockApp();
+    await pressControl('Generate');
+    await pressControl('Recently copied');
+    await pressControl(/^Show Copied/);
+    expect(screen.getByText(password)).toBeOnTheScreen();
   });
 
   test('the options are remembered', async () => {

@@ -3,6 +3,7 @@ import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useTranslation } from 'react-i18next';
 
 import type { Login } from '../../../core/entries/entry';
+import { EntryService } from '../../../core/entries/entryService';
 import { getWebUrl } from '../../../core/entries/website';
 import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
@@ -11,10 +12,11 @@ import { PasswordVerdictRow } from '../../audit/PasswordVerdict';
 import { LinkedCodeRow } from '../../authenticator/LinkedCodeRow';
 import { usePorts } from '../../shell/appContext';
 import { useErrorReporter } from '../../shell/useAction';
+import { useService } from '../../shell/vaultHooks';
+import { showSecretHistory } from '../SecretHistorySheet';
 import { useCopyFromEntry } from '../useCopyFromEntry';
 import { FieldCard, useExtraFields } from './FieldCard';
 import { SECRET_MASK } from './FieldRow';
-import { showPasswordHistory } from './PasswordHistorySheet';
 
 function OpenWebsiteButton({ entryId, webUrl }: { entryId: string; webUrl: string }) {
   const { t } = useTranslation();
@@ -33,6 +35,28 @@ function OpenWebsiteButton({ entryId, webUrl }: { entryId: string; webUrl: strin
       icon={ExternalLink}
       label={t('passwords.openWebsite')}
       onPress={openWebsite}
+    />
+  );
+}
+
+function PasswordHistoryRow({ login: { id, passwordHistory } }: { login: Login }) {
+  const { t } = useTranslation();
+  const entries = useService(EntryService);
+
+  function showHistory() {
+    showSecretHistory({
+      textKey: 'history',
+      items: passwordHistory.map(({ password, replacedAt }) => ({ value: password, timeMs: replacedAt })),
+      clearItems: () => entries.clearPasswordHistory(id),
+    });
+  }
+
+  return (
+    <Row
+      icon={RotateCcwClock}
+      title={t('passwords.history.title')}
+      value={String(passwordHistory.length)}
+      onPress={showHistory}
     />
   );
 }
@@ -63,14 +87,7 @@ export function LoginDetails({ login }: { login: Login }) {
       {(password !== '' || passwordHistory.length > 0) && (
         <Card dividerInset="icon">
           {password !== '' && <PasswordVerdictRow entryId={id} password={password} />}
-          {passwordHistory.length > 0 && (
-            <Row
-              icon={RotateCcwClock}
-              title={t('passwords.history.title')}
-              value={String(passwordHistory.length)}
-              onPress={() => showPasswordHistory(login)}
-            />
-          )}
+          {passwordHistory.length > 0 && <PasswordHistoryRow login={login} />}
         </Card>
       )}
     </>

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { categoryType } from '../../../core/entries/category';
-import { sortCategories } from '../../../core/entries/entryList';
+import { sortBySortOrder } from '../../../core/storage/sortOrder';
 import { chooseOption } from '../../../ui/dialogs';
 import { Row } from '../../../ui/Row';
 import { useSummaries } from '../../shell/vaultHooks';
@@ -23,7 +23,7 @@ export function CategoryRow() {
     const categoryId = await chooseOption<string | null>({
       title: t('passwords.fields.category'),
       options: [
-        ...sortCategories(categories).map((category) => ({
+        ...sortBySortOrder(categories).map((category) => ({
           value: category.id,
           title: getCategoryName(category),
           icon: getCategoryIcon(category.icon),

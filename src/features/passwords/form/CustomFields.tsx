@@ -11,7 +11,7 @@ import { Button } from '../../../ui/Button';
 import { showMenu } from '../../../ui/dialogs';
 import { IconButton } from '../../../ui/IconButton';
 import { useTheme } from '../../../ui/theme';
-import { radius, spacing } from '../../../ui/tokens';
+import { radius } from '../../../ui/tokens';
 import { EntryTextField, useEntryForm } from './EntryTextField';
 
 export function CustomFields() {

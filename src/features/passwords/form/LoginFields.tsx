@@ -2,6 +2,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { PasswordVerdictMeter } from '../../audit/PasswordVerdict';
 import { LinkedAccountRow } from '../../authenticator/LinkedAccountRow';
@@ -27,13 +28,22 @@ function PasswordField({ entryId }: { entryId: string | null }) {
         kind="secret"
         label={t('passwords.fields.password')}
         trailing={
-          <IconButton
-            variant="plain"
-            color="accent"
-            icon={WandSparkles}
-            label={t('passwords.generator.open')}
-            onPress={fillGeneratedPassword}
-          />
+          password === '' ? (
+            <Button
+              isCompact
+              variant="plain"
+              label={t('passwords.generator.open')}
+              onPress={fillGeneratedPassword}
+            />
+          ) : (
+            <IconButton
+              variant="plain"
+              color="accent"
+              icon={WandSparkles}
+              label={t('passwords.generator.open')}
+              onPress={fillGeneratedPassword}
+            />
+          )
         }
       />
       <PasswordVerdictMeter entryId={entryId} password={password} />
