@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { NavigationHeader } from './headers';
+import { useOrphanDraftCleanup } from './useFormDraft';
 
-/** Stands in for a screen whose record is not `ready`, and for an unknown route. */
+/** Stands in for a screen whose record is not `ready`. */
 export function UnavailableScreen({ status }: { status: 'loading' | 'missing' | 'damaged' }) {
   const { t } = useTranslation();
+  useOrphanDraftCleanup(status === 'missing');
   return (
     <Screen header={<NavigationHeader />} isScrollable={false}>
       {status === 'missing' && (

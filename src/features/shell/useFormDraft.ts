@@ -20,6 +20,15 @@ function useInitialHref(): string {
   return href;
 }
 
+/** Deletes the draft of the current route once its record is gone, since no form can restore it. */
+export function useOrphanDraftCleanup(isRecordMissing: boolean): void {
+  const drafts = useService(DraftService);
+  const href = useInitialHref();
+  useEffect(() => {
+    if (isRecordMissing) drafts.deleteDraft(href).catch(() => undefined);
+  }, [drafts, href, isRecordMissing]);
+}
+
 /**
  * Keeps a changed form as an encrypted draft across a lock or a restart, and asks before Back discards it.
  * Form values must be JSON. After saving, call `closeForm`, which deletes the draft and leaves the screen.

@@ -26,7 +26,6 @@ export function useNavigationRestore(): boolean {
     const timer = setTimeout(() => {
       const savedState = stateBeforeLock.get(session);
       stateBeforeLock.delete(session);
-      const [draftHref] = drafts.getDraftHrefs();
       if (savedState) {
         navigation.dispatch((state) =>
           CommonActions.reset({
@@ -34,8 +33,8 @@ export function useNavigationRestore(): boolean {
             routes: state.routes.map((route) => ({ ...route, state: savedState })),
           }),
         );
-      } else if (draftHref) {
-        router.push(draftHref as Href);
+      } else {
+        for (const href of drafts.getDraftHrefs()) router.push(href as Href);
       }
       setIsRestored(true);
     }, 0);
