@@ -8,7 +8,7 @@ import { subDays } from 'date-fns/subDays';
 import type { Entry } from '../entries/entry';
 import { MORNING_TIME } from '../tasks/taskForm';
 
-export const EXPIRY_WARNING_DAYS = 90;
+const EXPIRY_WARNING_DAYS = 90;
 
 /** In order of preference. A document takes longer to renew than a card. */
 const REMINDER_LEAD_DAYS = { card: [30, 7, 1, 0], identity: [90, 30, 7, 1, 0] };

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { SerialQueue } from '../async/serialQueue';
-import { createYielder } from '../async/timeSlicing';
+import { createYielder, splitIntoChunks } from '../async/timeSlicing';
 import { encodeUtf8 } from '../crypto/bytes';
 import { KEY_LENGTH } from '../crypto/secretKey';
 import { type EntrySummary, entryType } from '../entries/entry';
@@ -16,8 +16,9 @@ import { getExpiryDate } from './expiry';
 
 const DIGEST_KEY_ID = 'current';
 const DIGEST_LENGTH = 12;
-/** The number of audits per commit, and so the most that a lock can discard. */
-const BATCH_SIZE = 250;
+/** Each batch ends with a commit and a new report, which cost time in proportion to the whole vault. */
+const MAX_BATCH_COUNT = 20;
+const MIN_BATCH_SIZE = 100;
 
 export interface AuditState {
   /** Null until the stored audits have loaded. */
@@ -42,7 +43,7 @@ export class PasswordAuditService {
   readonly state = createStore<AuditState>(() => ({ report: null, hasFailed: false }));
   private readonly auditQueue = new SerialQueue();
   private digestKey: Bytes | null = null;
-  private pendingLoad: Promise<void> | null = null;
+  private pendingKeyLoad: Promise<void> | null = null;
 
   constructor(
     private readonly vault: UnlockedVault,
@@ -75,12 +76,12 @@ export class PasswordAuditService {
   /** Judges a saved or unsaved password against the logins other than `entryId`. */
   async judgePassword(entryId: string | null, password: string): Promise<PasswordVerdict> {
     const digest = await this.computeDigest(password);
-    const report = this.state.getState().report ?? this.publishReport();
-    const group = report.groupsByDigest.get(digest);
+    const { report } = this.state.getState();
+    const group = report?.groupsByDigest.get(digest);
     return {
       score: group?.score ?? (await estimateStrength(password)),
       reuse: group ? findReuse(group.entries, entryId) : null,
-      isReuseKnown: report.pendingCount === 0,
+      isReuseKnown: report?.pendingCount === 0,
     };
   }
 
@@ -105,14 +106,18 @@ export class PasswordAuditService {
   private async auditPendingEntries(): Promise<void> {
     const { store, lockSignal } = this.vault;
     if (store.getSummaries(entryType).length === 0) return;
+    // Loading the key comes first because replacing a lost key discards every audit.
     await this.loadDigestKey();
+    const pendingEntries = this.getPendingEntries();
+    if (pendingEntries.length === 0) return;
+    const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(pendingEntries.length / MAX_BATCH_COUNT));
     const yieldIfDue = createYielder(lockSignal);
     const scoresByDigest = new Map<string, StrengthScore>();
     for (const { password } of store.getSummaries(entryAuditType)) {
       if (password) scoresByDigest.set(password.digest, password.score);
     }
 
-    for (let batch = this.getPendingBatch(); batch.length > 0; batch = this.getPendingBatch()) {
+    for (const batch of splitIntoChunks(pendingEntries, batchSize)) {
       const auditsByEntry = new Map<EntrySummary, EntryAudit>();
       for (const entry of batch) {
         await yieldIfDue();
@@ -120,7 +125,7 @@ export class PasswordAuditService {
       }
       await store.transact((transaction) => {
         for (const [entry, audit] of auditsByEntry) {
-          // A summary changes identity with its record, so an entry that changed meanwhile stays pending.
+          // A summary changes identity with its record, so an entry that changed meanwhile is left to the next run.
           if (store.getSummary(entryType, entry.id) === entry) transaction.putRecord(entryAuditType, audit);
         }
       });
@@ -128,13 +133,12 @@ export class PasswordAuditService {
     }
   }
 
-  private getPendingBatch(): EntrySummary[] {
+  private getPendingEntries(): EntrySummary[] {
     const { store } = this.vault;
     return store
       .getSummaries(entryType)
       .filter((entry) => entry.deletedAt === null)
-      .filter((entry) => !isAuditCurrent(store.getSummary(entryAuditType, entry.id), entry))
-      .slice(0, BATCH_SIZE);
+      .filter((entry) => !isAuditCurrent(store.getSummary(entryAuditType, entry.id), entry));
   }
 
   private async auditEntry(
@@ -164,11 +168,11 @@ export class PasswordAuditService {
   }
 
   private loadDigestKey(): Promise<void> {
-    this.pendingLoad ??= this.readOrCreateDigestKey().catch((error: unknown) => {
-      this.pendingLoad = null;
+    this.pendingKeyLoad ??= this.readOrCreateDigestKey().catch((error: unknown) => {
+      this.pendingKeyLoad = null;
       throw error;
     });
-    return this.pendingLoad;
+    return this.pendingKeyLoad;
   }
 
   private async readOrCreateDigestKey(): Promise<void> {
@@ -187,12 +191,11 @@ export class PasswordAuditService {
     if (!this.vault.lockSignal.aborted) this.digestKey = crypto.decodeBase64(key);
   }
 
-  private publishReport(): AuditReport {
+  private publishReport(): void {
     const { store } = this.vault;
     const report = createAuditReport(store.getSummaries(entryType), (id) =>
       store.getSummary(entryAuditType, id),
     );
     this.state.setState({ report });
-    return report;
   }
 }

@@ -3,12 +3,14 @@ import { getNextOccurrence } from './recurrence';
 import { isTaskOpen, type Task, type TaskSummary } from './task';
 
 /** iOS keeps 64 pending notifications per app. */
-export const MAX_SCHEDULED_REMINDER_COUNT = 60;
+const MAX_SCHEDULED_REMINDER_COUNT = 60;
 /** A locked app cannot reschedule, so a repeating task is scheduled this many times ahead. */
-export const SCHEDULED_OCCURRENCE_COUNT = 14;
+const SCHEDULED_OCCURRENCE_COUNT = 14;
 
 const MINUTE_MS = 60_000;
 const ID_SEPARATOR = '@';
+
+type ReminderFields = Pick<Task, 'dueAt' | 'reminderOffsetMinutes'>;
 
 export interface Reminder {
   /** Derived from the task id and `fireAt`, so no notification id needs storing. */
@@ -22,12 +24,12 @@ export function getTaskIdOfReminder(reminderId: string): string {
 }
 
 /** The fire time of the task's own occurrence, or null when it has no reminder. */
-export function getFireTime(task: Pick<Task, 'dueAt' | 'reminderOffsetMinutes'>): number | null {
+function getFireTime(task: ReminderFields): number | null {
   const { dueAt, reminderOffsetMinutes } = task;
   return dueAt === null || reminderOffsetMinutes === null ? null : dueAt - reminderOffsetMinutes * MINUTE_MS;
 }
 
-export function isReminderPast(task: Parameters<typeof getFireTime>[0], currentTimeMs: number): boolean {
+export function isReminderPast(task: ReminderFields, currentTimeMs: number): boolean {
   const fireAt = getFireTime(task);
   return fireAt !== null && fireAt <= currentTimeMs;
 }

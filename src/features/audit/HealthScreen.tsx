@@ -1,5 +1,5 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -45,9 +45,11 @@ function usePasswordVerdict(
 export function PasswordVerdictRow({ entryId, password }: { entryId: string; password: string }) {
   const { t } = useTranslation();
   const verdict = usePasswordVerdict(entryId, password, 0);
+  const { hasFailed } = useAuditState();
   if (password === '') return null;
   if (!verdict) {
-    return <Row leading={<Icon icon={ShieldCheck} color="textMuted" />} title={t('audit.checking')} />;
+    const title = t(hasFailed ? 'audit.failedTitle' : 'audit.checking');
+    return <Row leading={<Icon icon={ShieldCheck} color="textMuted" />} title={title} />;
   }
 
   const { score, reuse, isReuseKnown } = verdict;

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,8 +14,8 @@ import { Card } from '../../ui/Card';
 import { FormTextField } from '../../ui/FormTextField';
 import { IconButton } from '../../ui/IconButton';
 import { spacing } from '../../ui/tokens';
-import { useAction } from '../shell/useAction';
-import { useService, useSummaries } from '../shell/vaultHooks';
+import { useAction, useErrorReporter } from '../shell/useAction';
+import { useFlushHandler, useService, useSummaries, useVault } from '../shell/vaultHooks';
 import { TaskRow } from './TaskRow';
 import { getTitleErrorText } from './titleError';
 import { useCurrentMinute } from './useCurrentMinute';
@@ -27,17 +27,31 @@ const PAGE_SIZE = 20;
 export function NoteTasks({ noteId }: { noteId: string }) {
   const { t } = useTranslation();
   const taskService = useService(TaskService);
+  const { lockSignal } = useVault();
+  const reportError = useErrorReporter();
   const tasks = getNoteTasks(useSummaries(taskType), noteId);
   const currentTimeMs = useCurrentMinute();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const form = useForm({ resolver: zodResolver(taskFormSchema), defaultValues: EMPTY_TASK_FORM });
 
-  const [addTask] = useAction(() =>
-    form.handleSubmit(async (values) => {
+  async function saveTypedTask() {
+    const { data: values } = taskFormSchema.safeParse(form.getValues());
+    if (!values) return;
+    // The field clears before the write, so the next task can be typed at once.
+    form.reset();
+    try {
       await taskService.createTask({ ...values, noteId });
-      form.reset();
-    })(),
-  );
+    } catch (error) {
+      form.setValue('title', values.title);
+      throw error;
+    }
+  }
+  const [addTask] = useAction(() => form.handleSubmit(saveTypedTask)());
+
+  // A title that was typed but not added becomes a task when the list closes or the vault locks.
+  const handleClose = useEffectEvent(() => void saveTypedTask().catch(reportError));
+  useEffect(() => () => handleClose(), []);
+  useFlushHandler(async () => lockSignal.aborted && saveTypedTask());
 
   return (
     <View style={styles.list}>
