@@ -43,7 +43,7 @@ test('import of a large table', async ({ app }) => {
   await app.pressControl('Password', 'radio');
   await app.captureScreen('import-columns');
   await app.pressControl('Continue');
-  await app.pressControl(/^Import 40/);
+  await app.pressControl('Import 40,000 items');
   await app
     .getControl('Importing', 'progressbar')
     .getByText(/^[1-9]/)

@@ -15,8 +15,6 @@ export type RefusalReason =
   | 'unsupportedEncryption'
   | 'unsupportedVersion'
   | 'twofish'
-  /** The file is one part of an export whose other parts are missing. */
-  | 'incomplete'
   | 'passwordRequired'
   | 'columnsRequired';
 

@@ -47,6 +47,7 @@ export type UnsupportedReason =
   | 'attachmentTooLarge'
   | 'missingAttachment'
   | 'otpNote'
+  | 'missingTransferPart'
   | 'noteTooLarge'
   | 'encryptedContent'
   | 'browserAccount'

@@ -1,14 +1,15 @@
 import fc from 'fast-check';
+import { zipSync } from 'fflate';
 
 import {
   createOnePasswordData,
   createOnePasswordItem,
   createProtonData,
   createProtonItem,
-  createZip,
   MIXED_BITWARDEN_EXPORT,
   protectBitwardenExport,
 } from '../../../test/fixtures/passwordExports';
+import { createZip } from '../../../test/fixtures/readImport';
 import { parseContent } from '../../../test/parseContent';
 import { encodeUtf8 } from '../crypto/bytes';
 import { WrongPasswordError } from '../crypto/passwordKeys';
@@ -24,12 +25,21 @@ function createOversizedZip() {
   return zip;
 }
 
+function createCorruptedZip() {
+  const zip = Buffer.from(
+    zipSync({ 'Passwords.csv': encodeUtf8('name,password\nLab,secret') }, { level: 0 }),
+  );
+  zip.write('S', zip.indexOf('secret'));
+  return new Uint8Array(zip);
+}
+
 describe('refusals', () => {
   test.each([
     ['empty', 'a.csv', ' \n'],
     ['notUtf8', 'a.csv', new Uint8Array(Buffer.from('name,password\nCafé,ü', 'latin1'))],
     ['damaged', 'a.json', MIXED_BITWARDEN_EXPORT.slice(0, -20)],
     ['damaged', 'a.zip', createZip({ 'export.data': '{}' }).slice(0, -30)],
+    ['damaged', 'corrupted.zip', createCorruptedZip()],
     ['unknownFormat', 'a.json', '{"format":"vaultbak"}'],
     ['unknownFormat', 'a.png', Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0, 0)],
     ['nestingTooDeep', 'a.json', '['.repeat(50_000) + ']'.repeat(50_000)],

@@ -1,4 +1,4 @@
-import { type UnzipFileFilter, unzipSync } from 'fflate';
+import { type UnzipFileFilter, unzipSync, ZipPassThrough } from 'fflate';
 
 import type { ByteCodec, Bytes } from '../ports/crypto';
 import { ImportError } from './importError';
@@ -6,6 +6,7 @@ import { assertWithinLimit } from './limits';
 
 const BATCH_SIZE_BYTES = 1024 * 1024;
 const LOCAL_HEADER_FLAGS_OFFSET = 6;
+const CENTRAL_HEADER = { signature: 0x02014b50, length: 46, checksumOffset: 16 };
 const SYSTEM_FILE_PATTERN = /(^|\/)(__MACOSX\/|\.DS_Store$|Thumbs\.db$)/;
 
 export interface ZipEntry {
@@ -18,6 +19,30 @@ export interface ZipEntry {
 
 export function isZipFile(bytes: Bytes): boolean {
   return bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 3 || bytes[2] === 5);
+}
+
+/** fflate does not verify checksums. The central directory ends the file and has one header per entry. */
+function readChecksums(bytes: Bytes, entryCount: number): Set<number> {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const checksums: number[] = [];
+  for (
+    let offset = bytes.length - CENTRAL_HEADER.length;
+    offset >= 0 && checksums.length < entryCount;
+    offset -= 1
+  ) {
+    if (view.getUint32(offset, true) === CENTRAL_HEADER.signature) {
+      checksums.push(view.getInt32(offset + CENTRAL_HEADER.checksumOffset, true));
+    }
+  }
+  return new Set(checksums);
+}
+
+/** fflate exposes its CRC-32 only through its writer. */
+function computeChecksum(bytes: Bytes): number {
+  const writer = new ZipPassThrough('');
+  writer.ondata = () => undefined;
+  writer.push(bytes, true);
+  return writer.crc | 0;
 }
 
 /** Lists the files of a zip archive without inflating them. */
@@ -39,7 +64,11 @@ export function listZipEntries(bytes: Bytes, codec: ByteCodec): ZipEntry[] {
   let inflated: { names: Set<string>; files: Record<string, Uint8Array> } | null = null;
   function readEntry(name: string, names: Set<string>): Bytes {
     if (inflated?.names !== names) inflated = { names, files: unzipFiles((file) => names.has(file.name)) };
-    return inflated.files[name] as Bytes;
+    const content = inflated.files[name] as Bytes;
+    if (!checksums.has(computeChecksum(content))) {
+      throw new ImportError('damaged', 'the CRC-32 of a zip entry does not match');
+    }
+    return content;
   }
 
   const entries: ZipEntry[] = [];
@@ -60,5 +89,6 @@ export function listZipEntries(bytes: Bytes, codec: ByteCodec): ZipEntry[] {
     entries.push({ path, sizeBytes: originalSize, readBytes: () => readEntry(name, names) });
     return false;
   });
+  const checksums = readChecksums(bytes, entryCount);
   return entries;
 }

@@ -1,4 +1,5 @@
-import { createZip, OTP_SECRET } from '../../../../test/fixtures/passwordExports';
+import { OTP_SECRET } from '../../../../test/fixtures/passwordExports';
+import { createZip } from '../../../../test/fixtures/readImport';
 import { parseContent, parseItems } from '../../../../test/parseContent';
 import { getPlainText } from '../../notes/richText';
 

@@ -1,10 +1,10 @@
 import {
   createBitwardenExport,
   createBitwardenLogin,
-  createZip,
   OTP_SECRET,
   protectBitwardenExport,
 } from '../../../../test/fixtures/passwordExports';
+import { createZip } from '../../../../test/fixtures/readImport';
 import { parseContent, parseItems } from '../../../../test/parseContent';
 import { WrongPasswordError } from '../../crypto/passwordKeys';
 import { getPlainText } from '../../notes/richText';

@@ -1,9 +1,9 @@
 import {
   createOnePasswordData,
   createOnePasswordItem,
-  createZip,
   OTP_SECRET,
 } from '../../../../test/fixtures/passwordExports';
+import { createZip } from '../../../../test/fixtures/readImport';
 import { parseItems } from '../../../../test/parseContent';
 
 const parseExport = (...items) =>

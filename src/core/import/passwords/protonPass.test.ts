@@ -1,4 +1,5 @@
-import { createProtonData, createProtonItem, createZip } from '../../../../test/fixtures/passwordExports';
+import { createProtonData, createProtonItem } from '../../../../test/fixtures/passwordExports';
+import { createZip } from '../../../../test/fixtures/readImport';
 import { parseContent, parseItems } from '../../../../test/parseContent';
 import { getPlainText } from '../../notes/richText';
 
