@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressRing } from './ProgressRing';
@@ -13,6 +14,8 @@ interface ProgressPanelProps {
 
 /** The large progress display of a long operation. */
 export function ProgressPanel({ fraction, title, detail }: ProgressPanelProps) {
+  // A screen timeout would send the app to the background, where auto-lock cancels the operation.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const percent = Math.floor(Math.min(fraction, 1) * 100);
   return (
     <View

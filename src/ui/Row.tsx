@@ -54,7 +54,9 @@ export function Row({ value, onPress, hasChevron, trailing, ...labelProps }: Row
       )}
       {trailing}
       {(hasChevron ?? (!!onPress && !labelProps.isDestructive)) && (
-        <Icon icon={ChevronRight} size={18} color="textMuted" isDirectional />
+        <View style={styles.chevron}>
+          <Icon icon={ChevronRight} size={18} color="textMuted" isDirectional />
+        </View>
       )}
     </>
   );
@@ -121,6 +123,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   label: { flex: 1 },
-  value: { maxWidth: '45%', marginEnd: -spacing.xs },
+  value: { maxWidth: '45%' },
+  chevron: { marginStart: -spacing.xs },
   disabled: { opacity: 0.5 },
 });
