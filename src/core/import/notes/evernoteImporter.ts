@@ -1,8 +1,11 @@
 import { md5 } from '@noble/hashes/legacy.js';
 import { hex } from '@scure/base';
 
+import { createYielder } from '../../async/timeSlicing';
+import { concatBytes } from '../../crypto/bytes';
 import type { RichTextNode } from '../../notes/richText';
-import { decodeWrappedBase64 } from '../base64';
+import type { ByteCodec, Bytes } from '../../ports/crypto';
+import { decodeWrappedBase64Chunks } from '../base64';
 import type { ImportedItem } from '../importedItem';
 import type { ImportContext, Importer } from '../importer';
 import { ImportError } from '../importError';
@@ -23,12 +26,20 @@ import {
 } from './noteAssembler';
 import { embedHtmlMedia, removeExtension } from './noteFiles';
 
-const HASH_CHUNK_LENGTH = 32 * 1024;
-
 function parseTime(text: string): number | null {
   const isoText = text.trim().replace(/^(\d{4})(\d\d)(\d\d)T(\d\d)(\d\d)(\d\d)Z$/, '$1-$2-$3T$4:$5:$6Z');
   const timeMs = Date.parse(isoText);
   return timeMs >= 0 ? timeMs : null;
+}
+
+async function decodeResource(base64: string, codec: ByteCodec): Promise<Bytes> {
+  const yieldIfDue = createYielder();
+  const chunks: Bytes[] = [];
+  for (const chunk of decodeWrappedBase64Chunks(base64, codec)) {
+    chunks.push(chunk);
+    await yieldIfDue();
+  }
+  return concatBytes(chunks);
 }
 
 /** The `sourceId` is the MD5 hash of the content, by which `en-media` elements refer to a resource. */
@@ -37,10 +48,11 @@ async function readResource(
   { crypto, yieldIfDue }: ImportContext,
 ): Promise<NoteFile> {
   const base64 = getText(resource, 'data');
-  const bytes = decodeWrappedBase64(base64, crypto);
   const hash = md5.create();
-  for (let offset = 0; offset < bytes.length; offset += HASH_CHUNK_LENGTH) {
-    hash.update(bytes.subarray(offset, offset + HASH_CHUNK_LENGTH));
+  let sizeBytes = 0;
+  for (const chunk of decodeWrappedBase64Chunks(base64, crypto)) {
+    hash.update(chunk);
+    sizeBytes += chunk.length;
     await yieldIfDue();
   }
   const mimeType = getText(resource, 'mime').trim().toLowerCase().replace('image/jpg', 'image/jpeg');
@@ -49,8 +61,8 @@ async function readResource(
     mimeType: getMediaExtension(mimeType)
       ? mimeType
       : getMediaMimeType(getText(resource, 'resource-attributes', 'file-name')),
-    sizeBytes: bytes.length,
-    readBytes: async () => decodeWrappedBase64(base64, crypto),
+    sizeBytes,
+    readBytes: () => decodeResource(base64, crypto),
   };
 }
 

@@ -1,7 +1,7 @@
 import { getPlainText, type RichTextNode } from '../../notes/richText';
 import type { MarkupElement, MarkupNode } from '../markup';
 import { BlockBuilder, createListItem, PARAGRAPH } from './blockBuilder';
-import { getMarks, type Mark } from './inlineContent';
+import { getMarks, type Mark, SAFE_HREF_PATTERN } from './inlineContent';
 
 /** Returns the blocks that replace an element which embeds a file. */
 export type ResolveEmbed = (element: MarkupElement) => RichTextNode[];
@@ -29,6 +29,11 @@ function isChecked({ attributes }: MarkupElement): boolean {
 
 function isBlank(node: MarkupNode): boolean {
   return typeof node === 'string' && node.trim() === '';
+}
+
+/** An address that cannot become a link follows the link's text, unless it means nothing to a reader. */
+function formatUnlinkedHref(href = ''): string {
+  return SAFE_HREF_PATTERN.test(href) || /^\s*($|#|javascript:|data:)/i.test(href) ? '' : ` (${href})`;
 }
 
 function convertContainer(nodes: readonly MarkupNode[], context: Context): RichTextNode[] {
@@ -165,6 +170,7 @@ function convertNode(node: MarkupNode, outerContext: Context): void {
   else {
     if (isCheckbox(node)) builder.startCheckboxLine(isChecked(node));
     for (const child of children) convertNode(child, context);
+    if (name === 'a') builder.inline.addText(formatUnlinkedHref(attributes.href), outerContext.marks);
   }
 }
 

@@ -34,6 +34,7 @@ describe('Markdown', () => {
     ['[a](https://example.com) [b](javascript:alert(1))', 'p(https://example.com:a, b)'],
     ['![logo](https://example.com/a.png)', 'p(https://example.com/a.png:logo)'],
     ['login <user> and <script>x</script>', 'p(login <user> and <script>x</script>)'],
+    ['[a](www.example.com)', 'p(a (www.example.com))'],
     ['[wifi]: hunter2', 'p([wifi]: hunter2)'],
     ['---\nnot: [yaml\n---', 'horizontalRule() heading2(not: [yaml)'],
   ])('converts %j', async (markdown, expectedBody) => {
@@ -155,6 +156,15 @@ describe('Evernote', () => {
     );
     expect(formatBody(note)).toBe('p(a) media() p(b) media()');
     expect(await note.media[0].readBytes()).toEqual(IMAGE_BYTES);
+  });
+
+  test('decodes an image that spans several chunks', async () => {
+    const bytes = Uint8Array.from({ length: 100_001 }, (_, index) => index % 251);
+    const [note] = await readImport(
+      'a.enex',
+      createEnex(createEnexNote('', createEnexResource('image/png', bytes))),
+    );
+    expect(await note.media[0].readBytes()).toEqual(bytes);
   });
 
   test('keeps tasks and tags', async () => {
