@@ -16,10 +16,9 @@ import { ItemRow } from '../../ui/ItemRow';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { SectionedList } from '../../ui/SectionedList';
-import { Text } from '../../ui/Text';
 import { IconTile } from '../../ui/Tile';
 import { spacing } from '../../ui/tokens';
-import { useAnnouncement } from '../../ui/useAnnouncement';
+import { StatusHeading } from '../backup/StatusHeading';
 import { useAction } from '../shell/useAction';
 import { useService } from '../shell/vaultHooks';
 import { EXPORT_KIND_ICONS } from './exportKindIcons';
@@ -39,29 +38,24 @@ function OmittedItemRow({ item: { title, reason } }: { item: OmittedItem }) {
 
 function ResultSummary({ file: { kind, fileName, itemCount } }: { file: ExportedFile }) {
   const { t } = useTranslation();
-  const hasItems = itemCount > 0;
-  const title = t(hasItems ? 'export.readyTitle' : 'export.nothingExported');
-  useAnnouncement(title);
+  if (itemCount === 0) {
+    return <StatusHeading icon={FileX} color="neutral" title={t('export.nothingExported')} message="" />;
+  }
   return (
     <View style={styles.summary}>
-      <View style={styles.heading}>
-        <IconTile icon={hasItems ? FileCheck : FileX} color={hasItems ? 'accent' : 'neutral'} size={72} />
-        <Text role="heading" variant="title" isCentered>
-          {title}
-        </Text>
-      </View>
-      {hasItems && (
-        <>
-          <Card>
-            <ItemRow
-              tile={<IconTile icon={EXPORT_KIND_ICONS[kind]} color="blue" />}
-              title={t(`export.kinds.${kind}.count`, { count: itemCount })}
-              subtitle={fileName}
-            />
-          </Card>
-          <Banner color="orange" icon={TriangleAlert} message={t('export.deleteAfterwards')} />
-        </>
-      )}
+      <StatusHeading
+        icon={FileCheck}
+        title={t('export.readyTitle')}
+        message={t(`export.kinds.${kind}.description`)}
+      />
+      <Card>
+        <ItemRow
+          tile={<IconTile icon={EXPORT_KIND_ICONS[kind]} color="blue" />}
+          title={t(`export.kinds.${kind}.count`, { count: itemCount })}
+          subtitle={fileName}
+        />
+      </Card>
+      <Banner color="orange" icon={TriangleAlert} message={t('export.deleteAfterwards')} />
     </View>
   );
 }
@@ -101,5 +95,4 @@ export function ExportResult({ header, file, onExportMore }: ExportResultProps) 
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md, paddingBottom: spacing.md },
-  heading: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.lg },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,8 @@ import { type ExportedFile, type ExportKind, ExportService } from '../../core/ex
 import { Button } from '../../ui/Button';
 import { ProgressPanel } from '../../ui/ProgressPanel';
 import { Screen } from '../../ui/Screen';
+import { spacing } from '../../ui/tokens';
+import { useCancellableTask } from '../backup/useCancellableTask';
 import { useCategoryName } from '../passwords/useCategoryName';
 import { NavigationHeader } from '../shell/headers';
 import { useAction } from '../shell/useAction';
@@ -19,31 +21,25 @@ export function ExportScreen() {
   const service = useService(ExportService);
   const getCategoryName = useCategoryName();
   const [chosenKind, setChosenKind] = useState<ExportKind | null>(null);
-  const [percent, setPercent] = useState<number | null>(null);
+  const { progress: percent, runTask, cancelTask } = useCancellableTask(0);
   const [file, setFile] = useState<ExportedFile | null>(null);
-  const controllerRef = useRef<AbortController | null>(null);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
   useEffect(() => {
     // The next lock deletes the file if this fails.
     return () => void (file && service.deleteUnsharedFile(file).catch(() => undefined));
   }, [service, file]);
 
   const [startExport] = useAction(async (kind: ExportKind) => {
-    const controller = new AbortController();
-    controllerRef.current = controller;
     const password = await requestMasterPassword({
       message: t('export.confirm'),
       submitLabel: t('export.submit'),
     });
     if (password === undefined) return;
-    setPercent(0);
-    try {
-      const onProgress = (fraction: number) => setPercent(Math.floor(fraction * 100));
-      setFile(await service.exportItems(kind, { getCategoryName, onProgress, signal: controller.signal }));
-    } finally {
-      setPercent(null);
-    }
+    await runTask(async ({ signal, onProgress }) => {
+      // Whole percentages keep a large export from rendering once per item.
+      const reportFraction = (fraction: number) => onProgress(Math.floor(fraction * 100));
+      setFile(await service.exportItems(kind, { getCategoryName, signal, onProgress: reportFraction }));
+    });
   });
 
   const header = <NavigationHeader kind="close" title={t('export.title')} />;
@@ -56,13 +52,7 @@ export function ExportScreen() {
   return (
     <Screen
       header={header}
-      footer={
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={() => controllerRef.current?.abort()}
-        />
-      }
+      footer={<Button variant="secondary" label={t('common.cancel')} onPress={cancelTask} />}
     >
       <View style={styles.progress}>
         <ProgressPanel
@@ -75,4 +65,4 @@ export function ExportScreen() {
   );
 }
 
-const styles = StyleSheet.create({ progress: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ progress: { marginTop: spacing.xxl } });
