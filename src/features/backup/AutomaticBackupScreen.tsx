@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Clock from 'lucide-react-native/icons/clock';
 import Folder from 'lucide-react-native/icons/folder';
+import Power from 'lucide-react-native/icons/power';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -75,12 +76,7 @@ function StatusScreen({ header, state, isRunning, onRun }: StatusScreenProps) {
     <ReportScreen
       header={header}
       omittedItems={omittedItems}
-      footer={
-        <>
-          <Button label={t('backup.automatic.runNow')} onPress={onRun} isBusy={isRunning} />
-          <Button variant="plain" label={t('backup.automatic.turnOff')} onPress={turnOff} />
-        </>
-      }
+      footer={<Button label={t('backup.automatic.runNow')} onPress={onRun} isBusy={isRunning} />}
     >
       <StatusHeading {...getHeading()} />
       <Card dividerInset="icon">
@@ -91,6 +87,9 @@ function StatusScreen({ header, state, isRunning, onRun }: StatusScreenProps) {
           value={lastBackup ? formatRelativeDateTime(lastBackup.createdAt) : t('common.none')}
         />
         <Row icon={Archive} title={t('backup.automatic.fileCount')} value={formatNumber(files.length)} />
+      </Card>
+      <Card>
+        <Row icon={Power} title={t('backup.automatic.turnOff')} isDestructive onPress={turnOff} />
       </Card>
     </ReportScreen>
   );

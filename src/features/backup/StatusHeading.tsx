@@ -1,7 +1,7 @@
 import type { LucideIcon } from '../../ui/Icon';
+import { PageHeading } from '../../ui/PageHeading';
 import { IconTile, type TileColor } from '../../ui/Tile';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { PageHeading } from '../settings/PageHeading';
 
 interface StatusHeadingProps {
   icon: LucideIcon;
