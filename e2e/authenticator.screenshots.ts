@@ -28,6 +28,8 @@ test('adding accounts', async ({ app }) => {
   await app.pressControl('Review what’s scanned');
   await app.captureScreen('codes-transfer');
   await app.pressControl('Add 2 accounts');
+  await app.getText('2 accounts added').waitFor();
+  await app.getText('2 accounts added').waitFor({ state: 'hidden' });
 
   await app.pressControl('Scan QR code');
   await holdUpQrCode(app, 'otpauth://totp/Reddit:coastwalks?secret=ORZGC3TTMZSXELJR');

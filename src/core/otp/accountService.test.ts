@@ -60,7 +60,7 @@ test('moves behave like moves in an array, also among equal sort orders', async 
       await putRecords(
         store,
         otpAccountType,
-        issuers.map((id) => createOtpAccount({ id, issuer: id })),
+        issuers.map((id, createdAt) => createOtpAccount({ id, issuer: id, createdAt })),
       );
       let expectedIssuers = issuers;
       for (const [id, targetIndex] of moveList) {

@@ -3,6 +3,7 @@ import type { Ports } from '../ports';
 import { compareText } from '../search/searchText';
 import type { UnlockedVault } from '../session/unlockedVault';
 import { getNextUpdatedAt } from '../storage/recordType';
+import { getNextSortOrder, sortBySortOrder } from '../storage/sortOrder';
 import type { Transaction } from '../storage/transaction';
 import { type OtpAccount, type OtpAccountSummary, otpAccountType, type OtpParameters } from './otpAccount';
 import { getCodeIdentity } from './totp';
@@ -26,15 +27,9 @@ export function filterNewAccounts(
   });
 }
 
-function compareByName(first: OtpAccountSummary, second: OtpAccountSummary): number {
-  return compareText(first.searchText, second.searchText) || compareText(first.id, second.id);
-}
-
 /** Returns the accounts outside the trash in the user's order. */
 export function sortActiveAccounts(summaries: readonly OtpAccountSummary[]): OtpAccountSummary[] {
-  return summaries
-    .filter(({ deletedAt }) => deletedAt === null)
-    .sort((first, second) => first.sortOrder - second.sortOrder || compareByName(first, second));
+  return sortBySortOrder(summaries.filter(({ deletedAt }) => deletedAt === null));
 }
 
 /** Reordering leaves `updatedAt` alone, so that a backup merge never prefers a move to a real edit. */
@@ -57,7 +52,7 @@ export class AccountService {
   addAccounts(candidates: readonly OtpParameters[]): Promise<number> {
     return this.vault.store.transact(async (transaction) => {
       const newAccounts = filterNewAccounts(candidates, await this.loadActiveAccounts());
-      const firstSortOrder = (this.getOrderedAccounts().at(-1)?.sortOrder ?? -1) + 1;
+      const firstSortOrder = getNextSortOrder(this.vault.store.getSummaries(otpAccountType));
       const createdAt = this.ports.clock.getCurrentTimeMs();
       newAccounts.forEach((parameters, index) =>
         transaction.putRecord(otpAccountType, {
@@ -111,7 +106,9 @@ export class AccountService {
 
   sortAccountsByName(): Promise<void> {
     return this.vault.store.transact((transaction) => {
-      const sortedAccounts = this.getOrderedAccounts().sort(compareByName);
+      const sortedAccounts = this.getOrderedAccounts().sort((first, second) =>
+        compareText(first.searchText, second.searchText),
+      );
       return this.stageOrder(
         transaction,
         sortedAccounts.map(({ id }) => id),

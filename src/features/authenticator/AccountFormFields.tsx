@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Controller, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -83,6 +83,13 @@ function CodeSettings({ form: { control } }: { form: AccountForm }) {
 /** The fields that adding and editing share. Only adding has a `secretField`. */
 export function AccountFormFields({ form, secretField }: { form: AccountForm; secretField?: ReactNode }) {
   const { t } = useTranslation();
+  const hasLabel = useWatch({ control: form.control, name: 'label' }).trim() !== '';
+
+  // Either name satisfies the rule whose error the issuer field shows.
+  useEffect(() => {
+    if (hasLabel) form.clearErrors('issuer');
+  }, [form, hasLabel]);
+
   return (
     <>
       <FormTextField

@@ -55,9 +55,9 @@ export function CodeCard({ account, code: { current, next }, onCopy, onOpenMenu 
           </Text>
         )}
         {next?.status === 'ready' && (
-          <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3}>
+          <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.next}>
             {t('authenticator.next')}{' '}
-            <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={1.3}>
+            <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={1.3} style={styles.next}>
               {formatCode(next, account.digits)}
             </Text>
           </Text>
@@ -73,10 +73,11 @@ const styles = StyleSheet.create({
   names: { flex: 1 },
   codes: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'flex-end',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
   code: { letterSpacing: 0.5 },
+  // Two lines fit beside the code, so the card keeps its height on a narrow screen.
+  next: { flexShrink: 1, lineHeight: 17, paddingBottom: spacing.xs },
 });

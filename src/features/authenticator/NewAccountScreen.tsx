@@ -42,8 +42,8 @@ function SecretField({ form }: { form: AccountForm }) {
 
   function handleChange(text: string) {
     // A link that is being typed would parse before its last parameters arrive.
-    const isPastedLink = isOtpLink(text) && !isOtpLink(value);
-    if (!isPastedLink) return onChange(text);
+    const isKeystroke = text.slice(0, -1) === value || value.slice(0, -1) === text;
+    if (isKeystroke || !isOtpLink(text)) return onChange(text);
     try {
       const account = parseOtpLink(text);
       const { issuer, label } = form.getValues();

@@ -108,7 +108,7 @@ export function ReorderList({ accounts, onPressAccount, onMoveAccount }: Reorder
       {draggedAccount && (
         <View aria-hidden style={styles.overlay}>
           <Animated.View style={[styles.marker, { backgroundColor: colors.accent }, markerStyle]} />
-          <Animated.View style={[styles.copy, copyStyle]}>
+          <Animated.View style={[styles.copy, { borderColor: colors.accent }, copyStyle]}>
             <Card>
               <AccountItemRow account={draggedAccount} action={<Grip />} />
             </Card>
@@ -138,6 +138,7 @@ const styles = StyleSheet.create({
     start: spacing.xxl,
     end: spacing.lg,
     borderRadius: radius.card,
+    borderWidth: 1,
     boxShadow: FLOATING_SHADOW,
   },
 });

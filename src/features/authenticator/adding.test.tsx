@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createStandIns } from '../../../dev/standIns';
@@ -34,7 +34,7 @@ function loadAccounts(session) {
 async function saveForm() {
   await screen.findByText('Add account');
   await pressControl('Save');
-  await waitFor(() => expect(screen.queryByText('Add account')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('Add account'));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -122,7 +122,7 @@ describe('transfer', () => {
     expect(screen.getByText('2 of 3 scanned')).toBeOnTheScreen();
     await presentCode(createPartLink(1));
     await pressControl('Add 3 accounts');
-    await waitFor(() => expect(screen.queryByText('Review accounts')).toBeNull());
+    await waitForElementToBeRemoved(() => screen.queryByText('Review accounts'));
     expect(await loadAccounts(session)).toHaveLength(3);
   });
 
@@ -155,6 +155,14 @@ describe('manual entry', () => {
     await fillField('Setup key', LINK);
     await saveForm();
     expect(await loadAccounts(session)).toMatchObject([LINK_ACCOUNT]);
+  });
+
+  test('reads a link that replaces a refused one', async () => {
+    await renderUnlockedApp({ href: '/codes/new' });
+    await fillField('Setup key', LINK.replace('totp', 'hotp'));
+    await screen.findByText('Only time-based codes are supported');
+    await fillField('Setup key', LINK);
+    expect(await screen.findByDisplayValue(SECRET)).toBeOnTheScreen();
   });
 
   test('keeps the form when the save fails', async () => {
