@@ -25,6 +25,8 @@ async function renderCodes({ accounts = [ACCOUNT], isLocked = false, href = '/au
   const ports = createStandIns();
   const getTime = jest.spyOn(ports.clock, 'getCurrentTimeMs').mockReturnValue(PERIOD_START_MS);
   const computeHmac = jest.spyOn(ports.crypto, 'computeHmac');
+  // The password audit also computes HMACs, with SHA-256.
+  const countComputedCodes = () => computeHmac.mock.calls.filter(([hash]) => hash === 'SHA-1').length;
   async function populate({ store }) {
     await putRecords(store, otpAccountType, accounts);
     await putRecords(store, entryType, [createLogin({ id: 'login', otpAccountId: ACCOUNT.id })]);
@@ -34,7 +36,7 @@ async function renderCodes({ accounts = [ACCOUNT], isLocked = false, href = '/au
     getTime.mockReturnValue(PERIOD_START_MS + elapsedMs);
     act(() => ports.lifecycle.emitState('active'));
   }
-  return { ...(await renderUnlockedApp({ ports, populate, href })), computeHmac, setElapsedTime };
+  return { ...(await renderUnlockedApp({ ports, populate, href })), countComputedCodes, setElapsedTime };
 }
 
 async function submitMasterPassword(submitLabel, password = MASTER_PASSWORD) {
@@ -74,7 +76,7 @@ describe('list', () => {
 
   test('with 500 accounts, mounts only the visible cards and computes each code once per period', async () => {
     const accounts = Array.from({ length: 500 }, (_, sortOrder) => createOtpAccount({ sortOrder }));
-    const { computeHmac, setElapsedTime } = await renderCodes({ accounts });
+    const { countComputedCodes, setElapsedTime } = await renderCodes({ accounts });
     const countCards = () => screen.getAllByText(accounts[0].label).length;
     const waitForCodes = (elapsedMs) =>
       waitFor(() => expect(screen.queryAllByText(getCodePattern(elapsedMs)).length).toBe(countCards()));
@@ -84,7 +86,7 @@ describe('list', () => {
     await waitForCodes(30_000);
 
     expect(countCards()).toBeLessThan(25);
-    expect(computeHmac).toHaveBeenCalledTimes(2 * countCards());
+    expect(countComputedCodes()).toBe(2 * countCards());
   });
 
   test('marks a damaged account and still shows the others', async () => {
@@ -153,9 +155,9 @@ describe('Lock codes', () => {
   test.each(['/authenticator', '/codes/edit?id=account', '/codes/reorder', '/codes/new', '/codes/scan'])(
     'guards %s and computes no code',
     async (href) => {
-      const { computeHmac } = await renderCodes({ isLocked: true, href });
+      const { countComputedCodes } = await renderCodes({ isLocked: true, href });
       expect(await screen.findByText('Codes are locked')).toBeOnTheScreen();
-      expect(computeHmac).not.toHaveBeenCalled();
+      expect(countComputedCodes()).toBe(0);
     },
   );
 
@@ -197,9 +199,9 @@ describe('Lock codes', () => {
   });
 
   test('hides the code of a linked login until authentication', async () => {
-    const { computeHmac } = await renderCodes({ isLocked: true, href: '/entries/login' });
+    const { countComputedCodes } = await renderCodes({ isLocked: true, href: '/entries/login' });
     await pressControl('Show code');
-    expect(computeHmac).not.toHaveBeenCalled();
+    expect(countComputedCodes()).toBe(0);
     await submitMasterPassword('Continue');
     expect(await screen.findByText(getCodePattern())).toBeOnTheScreen();
   });
