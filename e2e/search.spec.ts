@@ -57,3 +57,11 @@ test('global search never matches a password', async ({ app }) => {
   await expect(app.getField('Search everything')).toHaveValue('sunshine1');
   await expect(app.getText('Nothing found')).toBeVisible();
 });
+
+test('global search finds a locked note by its title only', async ({ app }) => {
+  await app.loadSampleVault();
+  await searchEverything(app, 'recovery');
+  await expect(app.getControl('Recovery codes, Locked')).toBeVisible();
+  await app.fillField('Search everything', '4821-0937');
+  await expect(app.getText('Nothing found')).toBeVisible();
+});

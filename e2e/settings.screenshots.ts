@@ -1,3 +1,5 @@
+import initSqlJs from 'sql.js';
+
 import { MASTER_PASSWORD, test } from './app';
 
 function dismissSheet(app) {
@@ -10,6 +12,24 @@ function dismissSheet(app) {
 async function openSettings(app) {
   await app.loadSampleVault();
   await app.openTab('Settings');
+}
+
+/** Reads the preview's SQLite file from IndexedDB, or replaces it with `newBytes`. */
+function accessDatabaseFile(page, newBytes = undefined) {
+  return page.evaluate(async (bytes) => {
+    const getResult = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const store = (await getResult(indexedDB.open('keyval-store')))
+      .transaction('keyval', 'readwrite')
+      .objectStore('keyval');
+    return getResult(bytes ? store.put(bytes, 'database') : store.get('database'));
+  }, newBytes);
+}
+
+async function damageRecords(page, ids) {
+  const database = new (await initSqlJs()).Database(await accessDatabaseFile(page));
+  for (const id of ids) database.run('UPDATE records SET ciphertext = zeroblob(64) WHERE id = ?', [id]);
+  await accessDatabaseFile(page, database.export());
 }
 
 test('settings', async ({ app }) => {
@@ -105,4 +125,19 @@ test('right to left', async ({ app }) => {
   await app.pressControl('قفل الخزنة');
   await app.fillField('كلمة المرور الرئيسية', MASTER_PASSWORD);
   await app.captureScreen('arabic-unlock');
+});
+
+test('damage', async ({ app, page }) => {
+  await app.loadSampleVault();
+  await app.restartApp();
+  await damageRecords(page, ['sample-note-lease', 'sample-entry-figma', 'sample-otp-google']);
+  await app.restartApp();
+  await app.unlockVault();
+  await app.openTab('Settings');
+  await app.pressControl('Check vault');
+  await app.getText('Figma').waitFor();
+  await app.captureScreen('settings-damaged');
+  await app.pressControl('Back');
+  await app.getControl('Review').scrollIntoViewIfNeeded();
+  await app.captureScreen('settings-damage-banner');
 });

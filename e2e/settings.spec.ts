@@ -1,3 +1,4 @@
+import { LANGUAGE_NAMES } from '../src/i18n/languages';
 import { expect, MASTER_PASSWORD, test } from './app';
 
 const DARK_BACKGROUND = 'rgb(12, 16, 15)';
@@ -36,6 +37,27 @@ test('Arabic mirrors the layout without a restart', async ({ app }) => {
   const firstTab = await app.getControl('الملاحظات', 'tab').boundingBox();
   const lastTab = await app.getControl('الإعدادات', 'tab').boundingBox();
   expect(firstTab.x).toBeGreaterThan(lastTab.x);
+});
+
+test('the tab labels of every language fit a 320 dp screen', async ({ app, page }) => {
+  await openSettings(app);
+  await page.addStyleTag({ content: '#phone { --phone-width: 320px }' });
+  let currentName = LANGUAGE_NAMES.en;
+  for (const name of Object.values(LANGUAGE_NAMES)) {
+    await app.phone.getByRole('button', { name: `, ${currentName}` }).click();
+    await app.pressControl(name, 'radio');
+    await expect(app.phone.getByRole('dialog')).toHaveCount(0);
+    await app.phone.getByRole('button', { name: `, ${name}` }).waitFor();
+    const truncatedLabels = await app.phone
+      .getByRole('tablist')
+      .getByText(/./)
+      .evaluateAll((labels) =>
+        labels.filter((label) => label.scrollWidth > label.clientWidth).map((label) => label.textContent),
+      );
+    expect(truncatedLabels).toEqual([]);
+    await app.phone.screenshot({
+    currentName = name;
+  }
 });
 
 test.describe('on a Japanese device', () => {

@@ -1,8 +1,9 @@
-import { createYielder } from '../async/timeSlicing';
+import { createYielder, splitIntoChunks } from '../async/timeSlicing';
 import { createId } from '../crypto/ids';
 import type { Ports } from '../ports';
 import type { UnlockedVault } from '../session/unlockedVault';
 import { ignoreDamage } from '../storage/errors';
+import { RECORD_BATCH_SIZE } from '../storage/recordTable';
 import { getNextUpdatedAt } from '../storage/recordType';
 import { getNextSortOrder, saveSortOrder } from '../storage/sortOrder';
 import { type Category, categoryType } from './category';
@@ -53,11 +54,15 @@ export class CategoryService {
     return store.transact(async (transaction) => {
       const yieldIfDue = createYielder(lockSignal);
       transaction.deleteRecord(categoryType, id);
-      for (const summary of store.getSummaries(entryType)) {
-        if (summary.categoryId !== id) continue;
-        await transaction
-          .updateRecord(entryType, summary.id, (entry) => ({ ...entry, categoryId: null }))
-          .catch(ignoreDamage);
+      const summaries = store.getSummaries(entryType).filter(({ categoryId }) => categoryId === id);
+      for (const chunk of splitIntoChunks(summaries, RECORD_BATCH_SIZE)) {
+        await Promise.all(
+          chunk.map((summary) =>
+            transaction
+              .updateRecord(entryType, summary.id, (entry) => ({ ...entry, categoryId: null }))
+              .catch(ignoreDamage),
+          ),
+        );
         await yieldIfDue();
       }
     });

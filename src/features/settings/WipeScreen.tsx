@@ -29,6 +29,7 @@ export function WipeScreen() {
     const password = await requestMasterPassword({
       message: t('settings.wipe.confirmMessage'),
       submitLabel: t('settings.wipe.submit'),
+      isDestructive: true,
     });
     if (password !== undefined) await session.wipeVault();
   });
