@@ -55,7 +55,6 @@ test('the tab labels of every language fit a 320 dp screen', async ({ app, page 
         labels.filter((label) => label.scrollWidth > label.clientWidth).map((label) => label.textContent),
       );
     expect(truncatedLabels).toEqual([]);
-    await app.phone.screenshot({
     currentName = name;
   }
 });
