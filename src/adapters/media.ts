@@ -13,6 +13,9 @@ import { Platform } from 'react-native';
 import type { MediaFile, MediaPickResult, MediaPort } from '../core/ports/media';
 
 const MAX_SELECTION_COUNT = 20;
+/** About 50 MB of 1080p video, so that a recording is not refused after it was made. */
+const MAX_RECORDING_SECONDS = 20;
+const DEFAULT_MIME_TYPES = { image: 'image/jpeg', video: 'video/mp4' };
 const IMAGE_QUALITY = 0.92;
 const THUMBNAIL_QUALITY = 0.7;
 const VIDEO_LOAD_TIMEOUT_MS = 10_000;
@@ -33,7 +36,7 @@ function convertAsset({ uri, type, mimeType, width, height }: ImagePickerAsset):
   return {
     uri,
     kind,
-    mimeType: mimeType ?? (kind === 'video' ? 'video/mp4' : 'image/jpeg'),
+    mimeType: mimeType?.startsWith(`${kind}/`) ? mimeType : DEFAULT_MIME_TYPES[kind],
     width: convertDimension(width),
     height: convertDimension(height),
   };
@@ -115,7 +118,13 @@ export function createMediaAdapter(): MediaPort {
       }
       if (!(await requestCameraPermissionsAsync()).granted) return { status: 'cameraDenied' };
       const mediaType = source === 'videoCamera' ? 'videos' : 'images';
-      return convertResult(await launchCameraAsync({ mediaTypes: [mediaType], quality: 1 }));
+      return convertResult(
+        await launchCameraAsync({
+          mediaTypes: [mediaType],
+          quality: 1,
+          videoMaxDuration: MAX_RECORDING_SECONDS,
+        }),
+      );
     },
 
     reencodeImage: ({ uri, mimeType }) =>

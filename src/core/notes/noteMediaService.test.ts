@@ -1,6 +1,13 @@
 import { randomFillSync } from 'node:crypto';
 
-import { attachFile, createOpenNote, NOTE_ID, openSession, saveText } from '../../../test/notes';
+import {
+  attachFile,
+  createOpenNote,
+  NOTE_ID,
+  NOTE_PASSWORD,
+  openSession,
+  saveText,
+} from '../../../test/notes';
 import { createDocument } from '../../../test/records';
 import { restartTestVault } from '../../../test/testVault';
 import { CancelledError } from '../async/cancellation';
@@ -64,6 +71,13 @@ test('stores a video whose thumbnail fails', async () => {
 test('previews a small image that has no thumbnail', async () => {
   const media = { ...(await attachFile(note)), thumbnail: null };
   expect((await mediaService.readPreview(media)).uri).toBe('data:image/png;base64,AQID');
+});
+
+test('locking a note drops its cached cover', async () => {
+  await attachFile(note);
+  expect(await mediaService.readCover(NOTE_ID)).not.toBeNull();
+  await note.session.changeLock(await note.locks.createPasswordLock(NOTE_ID, NOTE_PASSWORD));
+  expect(await mediaService.readCover(NOTE_ID)).toBeNull();
 });
 
 test('leaves no playback file when the video is damaged', async () => {

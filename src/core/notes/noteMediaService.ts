@@ -55,8 +55,8 @@ function getVideoExtension(mimeType: string): string {
 /** Encrypts picked files, and decrypts them for display. */
 export class NoteMediaService {
   private readonly files: AttachmentFiles;
-  /** In order of insertion. */
-  private readonly coverCache = new Map<string, MediaPreview>();
+  /** By note id, in order of insertion. */
+  private readonly coverCache = new Map<string, { coverId: string; preview: MediaPreview }>();
 
   constructor(
     private readonly vault: UnlockedVault,
@@ -64,6 +64,7 @@ export class NoteMediaService {
   ) {
     this.files = vault.getService(AttachmentFiles);
     vault.addCloseHandler(() => this.coverCache.clear());
+    vault.store.subscribe(() => this.trimCoverCache());
   }
 
   /**
@@ -141,17 +142,16 @@ export class NoteMediaService {
 
   /** Resolves to the preview of `NoteSummary.coverId`, or to null when the note has none. */
   async readCover(noteId: string): Promise<MediaPreview | null> {
-    const coverId = this.vault.store.getSummary(noteType, noteId)?.coverId;
-    if (!coverId) return null;
-    const cachedCover = this.coverCache.get(coverId);
-    if (cachedCover) return cachedCover;
+    const cachedCover = this.coverCache.get(noteId);
+    if (cachedCover) return cachedCover.preview;
 
     const { body } = await this.vault.store.getRecord(noteType, noteId);
     const media = 'content' in body ? body.content.media[0] : undefined;
     if (!media) return null;
-    const cover = await this.readPreview(media);
-    this.cacheCover(media.attachmentId, cover);
-    return cover;
+    const preview = await this.readPreview(media);
+    this.coverCache.set(noteId, { coverId: media.attachmentId, preview });
+    this.trimCoverCache();
+    return preview;
   }
 
   /** The phone's players accept only files. The caller deletes the result with `deletePlaintextFiles`. */
@@ -197,12 +197,13 @@ export class NoteMediaService {
     await this.files.decryptFile({ fileName, key }, sink, scaleProgress(options, sizeBytes));
   }
 
-  private cacheCover(coverId: string, cover: MediaPreview): void {
-    this.coverCache.set(coverId, cover);
+  /** Drops the oldest covers beyond the size limit, and those that a lock or an edit has replaced. */
+  private trimCoverCache(): void {
     let cacheLength = 0;
-    for (const [id, { uri }] of [...this.coverCache].reverse()) {
-      cacheLength += uri?.length ?? 0;
-      if (cacheLength > MAX_COVER_CACHE_LENGTH) this.coverCache.delete(id);
+    for (const [noteId, { coverId, preview }] of [...this.coverCache].reverse()) {
+      cacheLength += preview.uri?.length ?? 0;
+      const isCurrent = this.vault.store.getSummary(noteType, noteId)?.coverId === coverId;
+      if (!isCurrent || cacheLength > MAX_COVER_CACHE_LENGTH) this.coverCache.delete(noteId);
     }
   }
 }

@@ -4,9 +4,10 @@ import { createOpenNote, NOTE_ID, openSession, readText, saveText } from '../../
 import { createDocument, createTask, putRecords } from '../../../test/records';
 import { MASTER_PASSWORD, restartTestVault } from '../../../test/testVault';
 import { taskType } from '../tasks/task';
+import { AUTOSAVE_DELAY_MS, MAX_AUTOSAVE_DELAY_MS } from './autosaveTimer';
 import { noteType } from './note';
 import { MAX_VERSION_COUNT } from './noteService';
-import { AUTOSAVE_DELAY_MS, MAX_AUTOSAVE_DELAY_MS, VERSION_INTERVAL_MS } from './noteSession';
+import { VERSION_INTERVAL_MS } from './noteSession';
 import { getPlainText } from './richText';
 
 const getSaveStatus = (session) => session.state.getState().saveStatus;
@@ -97,6 +98,17 @@ describe('pending edits', () => {
     await expect(session.closeSession()).rejects.toThrow();
     ports.database.isDiskFull = false;
     await session.closeSession();
+    expect(await readText(vault)).toBe('second');
+  });
+
+  test('survive a lock that cannot save', async () => {
+    const { session, ports, vaultSession } = await createOpenNote('first');
+    session.setDocument(createDocument('second'));
+    ports.database.isDiskFull = true;
+    await vaultSession.lockVault();
+    ports.database.isDiskFull = false;
+    const vault = await vaultSession.unlockWithPassword(MASTER_PASSWORD);
+    await (await openSession(vault)).closeSession();
     expect(await readText(vault)).toBe('second');
   });
 

@@ -7,6 +7,7 @@ import type { MediaFile } from '../ports/media';
 import type { UnlockedVault } from '../session/unlockedVault';
 import { taskType } from '../tasks/task';
 import { TrashService } from '../trash/trashService';
+import { AutosaveTimer } from './autosaveTimer';
 import { noteType } from './note';
 import type { NoteAccess } from './noteBody';
 import { isEmptyRevision, NoteDraft } from './noteDraft';
@@ -20,10 +21,8 @@ import {
   type SaveOptions,
 } from './noteService';
 import type { RichTextNode } from './richText';
+import { UnsavedRevisions } from './unsavedRevisions';
 
-export const AUTOSAVE_DELAY_MS = 1000;
-/** The longest wait during continuous typing, and the interval between retries. */
-export const MAX_AUTOSAVE_DELAY_MS = 5000;
 export const VERSION_INTERVAL_MS = 5 * 60_000;
 
 /** `empty`: a new note that has no record yet. */
@@ -61,8 +60,8 @@ export class NoteSession {
   private editCount = 0;
   private savedEditCount = 0;
   private nextVersionTimeMs: number;
-  private idleTimer: ReturnType<typeof setTimeout> | undefined;
-  private deadlineTimer: ReturnType<typeof setTimeout> | undefined;
+  // `writeDraft` reports a failure through `saveStatus`.
+  private readonly autosaveTimer = new AutosaveTimer(() => void this.saveEdits().catch(() => undefined));
   private pendingClose: Promise<void> | undefined;
 
   constructor(
@@ -84,7 +83,7 @@ export class NoteSession {
       isClosed: false,
     }));
     this.removeHandlers = [
-      vault.addFlushHandler(() => this.saveEdits()),
+      vault.addFlushHandler(() => this.flushEdits()),
       vault.addCloseHandler(() => this.releaseResources()),
     ];
   }
@@ -96,6 +95,12 @@ export class NoteSession {
 
   setDocument(document: RichTextNode): void {
     this.draft.setDocument(document);
+    this.scheduleSave();
+  }
+
+  /** Call before the editor loads the document. */
+  resumeEdits(revision: NoteRevision): void {
+    this.draft.loadRevision(revision);
     this.scheduleSave();
   }
 
@@ -189,6 +194,15 @@ export class NoteSession {
     return this.pendingClose;
   }
 
+  private async flushEdits(): Promise<void> {
+    try {
+      await this.saveEdits();
+    } catch (error) {
+      if (!this.vault.lockSignal.aborted) throw error;
+      await this.vault.getService(UnsavedRevisions).keepRevision(this.access, this.draft.getRevision());
+    }
+  }
+
   private hasRecord(): boolean {
     return this.vault.store.getSummary(noteType, this.noteId) !== undefined;
   }
@@ -197,20 +211,7 @@ export class NoteSession {
     if (this.state.getState().isClosed) return;
     this.editCount += 1;
     if (this.state.getState().saveStatus !== 'failed') this.setSaveStatus('pending');
-    clearTimeout(this.idleTimer);
-    this.idleTimer = this.startSaveTimer(AUTOSAVE_DELAY_MS);
-    this.deadlineTimer ??= this.startSaveTimer(MAX_AUTOSAVE_DELAY_MS);
-  }
-
-  private startSaveTimer(delayMs: number) {
-    // `writeDraft` reports a failure through `saveStatus`.
-    return setTimeout(() => this.saveEdits().catch(() => undefined), delayMs);
-  }
-
-  private clearSaveTimers(): void {
-    clearTimeout(this.idleTimer);
-    clearTimeout(this.deadlineTimer);
-    this.deadlineTimer = undefined;
+    this.autosaveTimer.scheduleAfterEdit();
   }
 
   private async writeDraft(options?: Pick<SaveOptions, 'attachments'>): Promise<void> {
@@ -218,7 +219,7 @@ export class NoteSession {
     const monotonicTimeMs = this.ports.clock.getMonotonicTimeMs();
     const keepsVersion = monotonicTimeMs >= this.nextVersionTimeMs;
     const { initialProperties } = this.state.getState();
-    this.clearSaveTimers();
+    this.autosaveTimer.cancelTimers();
     try {
       await this.notes.saveNote(this.access, this.draft.getRevision(), {
         ...options,
@@ -228,7 +229,7 @@ export class NoteSession {
     } catch (error) {
       if (this.editCount > this.savedEditCount && !this.state.getState().isClosed) {
         this.setSaveStatus('failed');
-        this.deadlineTimer ??= this.startSaveTimer(MAX_AUTOSAVE_DELAY_MS);
+        this.autosaveTimer.scheduleDeadline();
       }
       throw error;
     }
@@ -238,7 +239,7 @@ export class NoteSession {
 
   private markSaved(editCount: number, saveStatus: SaveStatus): void {
     this.savedEditCount = editCount;
-    if (editCount === this.editCount) this.clearSaveTimers();
+    if (editCount === this.editCount) this.autosaveTimer.cancelTimers();
     this.setSaveStatus(editCount === this.editCount ? saveStatus : 'pending');
   }
 
@@ -260,7 +261,7 @@ export class NoteSession {
   }
 
   private releaseResources(): void {
-    this.clearSaveTimers();
+    this.autosaveTimer.cancelTimers();
     for (const removeHandler of this.removeHandlers) removeHandler();
     this.access.key?.destroy();
     this.state.setState({ isClosed: true });

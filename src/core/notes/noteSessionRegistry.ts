@@ -5,6 +5,7 @@ import { noteType } from './note';
 import type { NoteAccess } from './noteBody';
 import { type NoteProperties, NoteService } from './noteService';
 import { NoteSession } from './noteSession';
+import { UnsavedRevisions } from './unsavedRevisions';
 
 /** Allows one session per note, so that a screen lower in the stack cannot save over a newer edit. */
 export class NoteSessionRegistry {
@@ -26,7 +27,9 @@ export class NoteSessionRegistry {
         await this.sessionsByNoteId.get(noteId)?.closeSession();
         const isBlank = newNoteProperties !== null && !this.vault.store.getSummary(noteType, noteId);
         const revision = isBlank ? null : await this.vault.getService(NoteService).readNote(access);
+        const unsavedRevision = await this.vault.getService(UnsavedRevisions).takeRevision(access);
         const session = new NoteSession(this.vault, this.ports, { access, revision, newNoteProperties });
+        if (unsavedRevision) session.resumeEdits(unsavedRevision);
         this.sessionsByNoteId.set(noteId, session);
         session.state.subscribe(({ isClosed }) => {
           if (isClosed && this.sessionsByNoteId.get(noteId) === session) this.sessionsByNoteId.delete(noteId);

@@ -31,15 +31,14 @@ export function useNoteSession(
   const [isUnreadable, setIsUnreadable] = useState(false);
   const isMountedRef = useRef(false);
 
-  async function openNote(key: NoteKey | null): Promise<void> {
-    try {
-      const newSession = await registry.openSession({ noteId, key }, newNoteProperties);
-      if (isMountedRef.current) setSession(newSession);
-      else closeInBackground(newSession);
-    } catch (error) {
-      if (error instanceof DamagedRecordError || error instanceof DecryptionError) setIsUnreadable(true);
-      else reportError(error);
-    }
+  function openNote(key: NoteKey | null): Promise<void> {
+    return registry.openSession({ noteId, key }, newNoteProperties).then(
+      (newSession) => (isMountedRef.current ? setSession(newSession) : closeInBackground(newSession)),
+      (error: unknown) => {
+        if (error instanceof DamagedRecordError || error instanceof DecryptionError) setIsUnreadable(true);
+        else reportError(error);
+      },
+    );
   }
 
   useEffect(() => {

@@ -62,7 +62,7 @@ export function EditorToolbar({ activeFormats, onToggleFormat, onAttachMedia }: 
   const bottomInset = useSafeAreaInsets().bottom;
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   const keyboardStyle = useAnimatedStyle(() => ({
-    paddingBottom: Math.max(-keyboardOffset.value, bottomInset) + spacing.sm,
+    paddingBottom: Math.max(-keyboardOffset.value + spacing.sm, bottomInset + spacing.lg),
   }));
 
   return (

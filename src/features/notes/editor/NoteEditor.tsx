@@ -110,14 +110,13 @@ export function NoteEditor({ session }: { session: NoteSession }) {
         isDisabled={!status.canUndo}
         onPress={() => runCommand({ name: 'undo' })}
       />
-      {status.canRedo && (
-        <IconButton
-          icon={Redo2}
-          isDirectional
-          label={t('notes.editor.redo')}
-          onPress={() => runCommand({ name: 'redo' })}
-        />
-      )}
+      <IconButton
+        icon={Redo2}
+        isDirectional
+        label={t('notes.editor.redo')}
+        isDisabled={!status.canRedo}
+        onPress={() => runCommand({ name: 'redo' })}
+      />
       <IconButton icon={Ellipsis} label={t('common.more')} onPress={showNoteMenu} />
     </NavigationHeader>
   );

@@ -36,11 +36,16 @@ export function NoteFilterBar({ query, onChangeQuery, filter, onChangeFilter }: 
     if (choice) onChangeFilter({ ...filter, color: choice === 'any' ? undefined : choice });
   });
 
-  const folderChips = [
-    { id: undefined, name: t('notes.list.all') },
-    ...folders,
-    ...(folders.length > 0 ? [{ id: null, name: t('notes.folders.none') }] : []),
-  ];
+  const renderFolderChip = ({ id, name }: { id: NoteFilter['folderId']; name: string }) => (
+    <Chip
+      key={id}
+      label={name}
+      isSelected={filter.folderId === id}
+      onPress={() => onChangeFilter({ ...filter, folderId: id })}
+      onLongPress={() => router.push('/folders')}
+    />
+  );
+
   return (
     <View style={styles.bar}>
       <View style={styles.searchRow}>
@@ -63,21 +68,15 @@ export function NoteFilterBar({ query, onChangeQuery, filter, onChangeFilter }: 
             onPress={() => onChangeFilter({ ...filter, color: undefined })}
           />
         )}
-        {folderChips.map(({ id, name }) => (
-          <Chip
-            key={String(id)}
-            label={name}
-            isSelected={filter.folderId === id}
-            onPress={() => onChangeFilter({ ...filter, folderId: id })}
-            onLongPress={() => router.push('/folders')}
-          />
-        ))}
+        {renderFolderChip({ id: undefined, name: t('notes.list.all') })}
+        {folders.map(renderFolderChip)}
         <Chip
           icon={FolderPlus}
           label={t('notes.folders.create')}
           isLabelHidden={folders.length > 0}
           onPress={createFolder}
         />
+        {folders.length > 0 && renderFolderChip({ id: null, name: t('notes.folders.none') })}
       </ChipRow>
     </View>
   );

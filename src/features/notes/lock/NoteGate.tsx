@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,13 +33,14 @@ function useGateLayout({ title }: NoteSummary) {
 function PasswordGate({ note, onRelease }: NoteGateProps) {
   const { t } = useTranslation();
   const locks = useService(NoteLockService);
+  const isFocused = useIsFocused();
   return (
     <GateScreen {...useGateLayout(note)} message={t('notes.gate.passwordMessage')}>
       <PasswordForm
         scope={`note/${note.id}`}
         label={t('notes.lock.password')}
         submitLabel={t('notes.gate.submit')}
-        autoFocus
+        autoFocus={isFocused}
         onSubmit={(password) => locks.releaseKeyWithPassword(note.id, password).then(onRelease)}
       />
     </GateScreen>
@@ -49,6 +51,7 @@ function BiometricGate({ note, onRelease }: NoteGateProps) {
   const { t } = useTranslation();
   const { isEnabled, sensorName, icon } = useBiometrics();
   const locks = useService(NoteLockService);
+  const isFocused = useIsFocused();
   const [isStale, setIsStale] = useState(false);
   useEffect(() => () => locks.discardKeystoreKey(), [locks]);
 
@@ -78,7 +81,7 @@ function BiometricGate({ note, onRelease }: NoteGateProps) {
             message={t('notes.gate.staleMessage', { sensor: sensorName })}
           />
         ) : (
-          <BiometricButton promptsAutomatically onAuthenticate={authenticate} />
+          <BiometricButton promptsAutomatically={isFocused} onAuthenticate={authenticate} />
         )
       }
     >
@@ -86,7 +89,7 @@ function BiometricGate({ note, onRelease }: NoteGateProps) {
         scope="master"
         label={t('vault.masterPassword')}
         submitLabel={t('notes.gate.submit')}
-        autoFocus={!isEnabled}
+        autoFocus={isFocused && !isEnabled}
         onSubmit={(password) => locks.releaseKeyWithMasterPassword(note.id, password).then(onRelease)}
       />
     </GateScreen>
