@@ -1,6 +1,5 @@
 import type { ChainedCommands, Editor } from '@tiptap/core';
 
-import { createMediaNode } from '../../../../core/notes/richText';
 import type { EditorCommand, EditorFormat, EditorStatus } from '../editorProps';
 
 interface FormatDefinition {
@@ -58,7 +57,7 @@ function insertMedia(editor: Editor, attachmentId: string): void {
   const from = isInEmptyBlock ? $to.before(1) : to;
   editor
     .chain()
-    .insertContentAt({ from, to }, [createMediaNode(attachmentId), { type: 'paragraph' }])
+    .insertContentAt({ from, to }, [{ type: 'media', attrs: { attachmentId } }, { type: 'paragraph' }])
     .scrollIntoView()
     .run();
 }
