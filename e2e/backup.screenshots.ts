@@ -23,6 +23,18 @@ function delaySegments(page, delayMs) {
   }, delayMs);
 }
 
+function deleteAttachmentFiles(page) {
+  return page.evaluate(async () => {
+    const request = indexedDB.open('keyval-store');
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    const transaction = request.result.transaction('keyval', 'readwrite');
+    transaction
+      .objectStore('keyval')
+      .delete(IDBKeyRange.bound('file:///attachments/', 'file:///attachments/~'));
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+  });
+}
+
 test('export, check and import', async ({ app, page }) => {
   await app.loadSampleVault();
   await openSetting(app, 'Export backup');
@@ -118,4 +130,26 @@ test('reminder and automatic backups', async ({ app, page }) => {
   await app.pressControl('Turn on');
   await app.getText('Backup saved').waitFor();
   await app.captureScreen('backup-automatic-on');
+});
+
+test('damaged files and a failed automatic backup', async ({ app, page }) => {
+  await app.loadSampleVault();
+  await deleteAttachmentFiles(page);
+  await openSetting(app, 'Export backup');
+  await confirmMasterPassword(app);
+  await app.pressControl('Make backup');
+  await app.getText('Left out because of damage').waitFor();
+  await app.captureScreen('backup-export-incomplete');
+  await app.pressControl('Close');
+
+  await app.pressControl('Automatic backups, Off');
+  await app.pressControl('Choose a folder');
+  await confirmMasterPassword(app);
+  await app.pressControl('Turn on');
+  await app.getText('Left out because of damage').waitFor();
+  await app.captureScreen('backup-automatic-incomplete');
+  await app.controls.getByLabel('Disk full').check();
+  await app.pressControl('Back up now');
+  await app.getText(/^Your earlier backups are untouched/).waitFor();
+  await app.captureScreen('backup-automatic-failed');
 });

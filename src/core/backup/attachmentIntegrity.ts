@@ -8,6 +8,7 @@ import { withFileReader } from '../files/fileAccess';
 import type { Note } from '../notes/note';
 import type { FileSystemPort } from '../ports/fileSystem';
 import type { UnlockedVault } from '../session/unlockedVault';
+import { DISCARDING_SINK } from './byteStreams';
 
 export function getEncryptedFileSize(plaintextSizeBytes: number): number {
   const segmentCount = Math.max(1, Math.ceil(plaintextSizeBytes / SEGMENT_PLAINTEXT_LENGTH));
@@ -36,7 +37,7 @@ export async function isFileIntact(
   try {
     return await withFileReader(fileSystem, files.getUri(fileName), async (reader) => {
       if (reader.sizeBytes !== getEncryptedFileSize(sizeBytes)) return false;
-      if (key) await files.decryptFile({ fileName, key }, { writeBytes: async () => undefined }, { signal });
+      if (key) await files.decryptFile({ fileName, key }, DISCARDING_SINK, { signal });
       else while ((await reader.readBytes(SEGMENT_CIPHERTEXT_LENGTH)).length > 0) await yieldIfDue();
       return true;
     });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
 
 import { SerialQueue } from '../async/serialQueue';
 import { kdfParametersSchema } from '../crypto/passwordKeys';
@@ -59,8 +60,9 @@ function findExpiredFiles(files: BackupFiles): BackupFiles {
 }
 
 export class AutomaticBackup {
+  /** The last run since the unlock. On a full disk, this is the only record of its failure. */
+  readonly lastRun = createStore(() => ({ hasFailed: false }));
   private readonly runQueue = new SerialQueue();
-  private hasFailedSinceUnlock = false;
 
   constructor(
     private readonly vault: UnlockedVault,
@@ -77,6 +79,7 @@ export class AutomaticBackup {
     const { key, kdf } = await createBackupKey(this.ports.crypto, password);
     const keyRecord = { id: KEY_RECORD_ID, key: key.exportKey(), kdf };
     key.destroy();
+    this.lastRun.setState({ hasFailed: false });
     await this.vault.store.transact((transaction) => {
       transaction.putRecord(keyRecordType, keyRecord);
       putSetting(transaction, automaticBackupSetting, {
@@ -105,7 +108,7 @@ export class AutomaticBackup {
 
   private isDue(): boolean {
     const state = this.getState();
-    if (!state || this.hasFailedSinceUnlock) return false;
+    if (!state || this.lastRun.getState().hasFailed) return false;
     if (!state.lastBackup || state.hasFailed) return true;
     const { createdAt, fingerprint, omittedItems } = state.lastBackup;
     if (Math.abs(this.ports.clock.getCurrentTimeMs() - createdAt) < DAY_MS) return false;
@@ -119,13 +122,12 @@ export class AutomaticBackup {
     try {
       const backup = await this.writeFile(state);
       await this.recordBackup(state, backup);
-      this.hasFailedSinceUnlock = false;
+      this.lastRun.setState({ hasFailed: false });
       return backup.omittedItems.length === 0 ? 'complete' : 'incomplete';
     } catch {
       // The next unlock repeats a backup that a lock interrupted.
       if (this.vault.lockSignal.aborted || !this.isActive(state)) return 'skipped';
-      this.hasFailedSinceUnlock = true;
-      // On a full disk this write fails too; the outcome still reports the failure.
+      this.lastRun.setState({ hasFailed: true });
       await this.updateState(state, { hasFailed: true }).catch(() => undefined);
       return 'failed';
     }

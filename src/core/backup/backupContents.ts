@@ -6,8 +6,8 @@ import { RECORD_BATCH_SIZE } from '../storage/recordTable';
 import type { Identified, RecordType } from '../storage/recordType';
 import { getEncryptedFileSize } from './attachmentIntegrity';
 import { type BackupPorts, type ReadOptions, type UnlockedBackup, withFrameReader } from './backupFile';
+import { DISCARDING_SINK } from './byteStreams';
 import { BackupFileError } from './errors';
-import { DISCARDING_SINK } from './frames';
 import type { NamedItem } from './itemNames';
 import { RecordSet } from './recordSet';
 

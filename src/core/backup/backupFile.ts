@@ -6,7 +6,7 @@ import { withFileReader } from '../files/fileAccess';
 import type { Ports } from '../ports';
 import type { ByteSource } from '../ports/fileSystem';
 import type { PasswordThrottle } from '../session/passwordThrottle';
-import { createChunkSource } from './chunkSource';
+import { createChunkSource } from './byteStreams';
 import { BACKUP_VERSION, type BackupHeader, readCiphertext, readHeader } from './envelope';
 import { BackupFileError } from './errors';
 import { FrameReader } from './frames';

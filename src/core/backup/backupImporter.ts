@@ -15,7 +15,7 @@ import { collectFileKeys, isFileIntact } from './attachmentIntegrity';
 import { stageAutomaticBackupOff } from './automaticBackup';
 import type { BackupContents } from './backupContents';
 import { type ByteProgress, withFrameReader } from './backupFile';
-import { DISCARDING_SINK } from './frames';
+import { DISCARDING_SINK } from './byteStreams';
 import { prepareImportedRecord } from './importedRecords';
 import { type MergePlan, planMerge } from './mergePlan';
 import { getStoredIds, type RecordSet } from './recordSet';

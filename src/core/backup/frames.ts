@@ -11,7 +11,7 @@ import { BackupFileError } from './errors';
 import { namedItemSchema } from './itemNames';
 
 const LENGTH_PREFIX_LENGTH = 4;
-export const MAX_JSON_FRAME_LENGTH = 64 * 1024 * 1024;
+const MAX_JSON_FRAME_LENGTH = 64 * 1024 * 1024;
 const MAX_FILE_FRAME_LENGTH = getEncryptedFileSize(MAX_ATTACHMENT_SIZE_BYTES);
 
 /** A frame of raw bytes follows each `file` frame; every other frame is JSON. */
@@ -22,9 +22,7 @@ const jsonFrameSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('end'), omittedItems: z.array(namedItemSchema) }),
 ]);
 
-export type JsonFrame = z.infer<typeof jsonFrameSchema>;
-
-export const DISCARDING_SINK: ByteSink = { writeBytes: async () => undefined };
+type JsonFrame = z.infer<typeof jsonFrameSchema>;
 
 export class FrameWriter {
   constructor(private readonly sink: ByteSink) {}

@@ -11,7 +11,7 @@ import type { RecordSet } from './recordSet';
 
 const ITEM_KINDS = ['note', 'login', 'card', 'identity', 'otpAccount', 'task', 'trashed'] as const;
 export const COUNTED_KINDS = [...ITEM_KINDS, 'folder', 'category'] as const;
-export type CountedKind = (typeof COUNTED_KINDS)[number];
+type CountedKind = (typeof COUNTED_KINDS)[number];
 
 export interface ItemCounts extends Record<CountedKind, number> {
   /** Notes, entries, codes and tasks, with the trashed ones. */

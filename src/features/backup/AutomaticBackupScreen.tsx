@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   AutomaticBackup,
-  automaticBackupSetting,
   type AutomaticBackupState,
   RETAINED_FILE_COUNT,
 } from '../../core/backup/automaticBackup';
@@ -26,10 +25,11 @@ import { useCodesGate } from '../authenticator/useCodesGate';
 import { NavigationHeader } from '../shell/headers';
 import { useAction } from '../shell/useAction';
 import { useFormatters } from '../shell/useFormatters';
-import { useService, useSetting } from '../shell/vaultHooks';
+import { useService } from '../shell/vaultHooks';
 import { BackupPasswordFlow } from './BackupPasswordFlow';
 import { ReportScreen } from './ReportScreen';
 import { StatusHeading } from './StatusHeading';
+import { useAutomaticBackupState } from './useAutomaticBackupState';
 
 interface StatusScreenProps {
   header: ReactNode;
@@ -98,7 +98,7 @@ function StatusScreen({ header, state, isRunning, onRun }: StatusScreenProps) {
 export function AutomaticBackupScreen() {
   const { t } = useTranslation();
   const automaticBackup = useService(AutomaticBackup);
-  const [state] = useSetting(automaticBackupSetting);
+  const state = useAutomaticBackupState();
   const [directory, setDirectory] = useState<PickedDirectory | null>(null);
   const [pickDirectory, isPicking] = useAction(async () =>
     setDirectory(await automaticBackup.pickDirectory()),

@@ -3,19 +3,19 @@ import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { automaticBackupSetting } from '../../core/backup/automaticBackup';
 import { BackupReminder, lastBackupSetting } from '../../core/backup/backupStatus';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { ItemRow } from '../../ui/ItemRow';
 import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
 import { IconTile } from '../../ui/Tile';
 import { spacing } from '../../ui/tokens';
 import { usePorts } from '../shell/appContext';
 import { useService, useSetting, useStoreValue } from '../shell/vaultHooks';
+import { useAutomaticBackupState } from './useAutomaticBackupState';
 
 function WarningRow({ title, onPress }: { title: string; onPress: () => void }) {
   return <Row leading={<Icon icon={TriangleAlert} color="warning" />} title={title} onPress={onPress} />;
@@ -28,7 +28,7 @@ export function BackupCard() {
   const reminder = useService(BackupReminder);
   const isOverdue = useStoreValue(() => reminder.isOverdue());
   const [lastBackup] = useSetting(lastBackupSetting);
-  const [automatic] = useSetting(automaticBackupSetting);
+  const automatic = useAutomaticBackupState();
 
   function describeAge() {
     if (!lastBackup) return t('backup.card.never');
@@ -39,20 +39,22 @@ export function BackupCard() {
   const openExport = () => router.push('/backup/export');
   return (
     <Card dividerInset="text">
-      <ItemRow
-        tile={<IconTile icon={Archive} color={isOverdue ? 'orange' : 'accent'} />}
-        title={t('backup.card.title')}
-        subtitle={describeAge()}
-        action={
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('backup.card.action')}
-            onPress={openExport}
-            style={styles.action}
-          />
-        }
-      />
+      <View style={styles.summary}>
+        <IconTile icon={Archive} color={isOverdue ? 'orange' : 'accent'} />
+        <View style={styles.text}>
+          <Text variant="headline">{t('backup.card.title')}</Text>
+          <Text variant="secondary" color="textMuted">
+            {describeAge()}
+          </Text>
+        </View>
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('backup.card.action')}
+          onPress={openExport}
+          style={styles.action}
+        />
+      </View>
       {isOverdue && <WarningRow title={t('backup.card.overdue')} onPress={openExport} />}
       {(automatic?.hasFailed || !!automatic?.lastBackup?.omittedItems.length) && (
         <WarningRow
@@ -64,4 +66,14 @@ export function BackupCard() {
   );
 }
 
-const styles = StyleSheet.create({ action: { marginEnd: spacing.xs, maxWidth: 132 } });
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+  action: { marginEnd: -spacing.xs, maxWidth: '40%' },
+});

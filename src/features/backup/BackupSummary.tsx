@@ -27,7 +27,7 @@ export function BackupFileCard({ file: { name, createdAt, sizeBytes } }: { file:
       <ItemRow
         tile={<IconTile icon={FileLock} color="blue" />}
         title={`${formatRelativeDateTime(createdAt)} · ${formatByteSize(sizeBytes)}`}
-        subtitle={name}
+        subtitle={name.replace(/\.vaultbak$/, '')}
       />
     </Card>
   );

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { createStandIns } from '../../../dev/standIns';
 import { BACKUP_PASSWORD, damageFile, exportBackup, saveNoteWithMedia } from '../../../test/backupVault';
 import { createLogin, putRecords } from '../../../test/records';
-import { fillField, pressControl, renderApp, renderUnlockedApp } from '../../../test/renderApp';
+import { fillField, pressControl, renderApp, renderUnlockedApp, unlockApp } from '../../../test/renderApp';
 import { createTestVault, MASTER_PASSWORD } from '../../../test/testVault';
 import { AutomaticBackup } from '../../core/backup/automaticBackup';
 import { BackupReminder, DAY_MS } from '../../core/backup/backupStatus';
@@ -155,15 +155,13 @@ describe('after an unlock', () => {
     expect(await screen.findByText(/no backup for 30 days/)).toBeOnTheScreen();
   });
 
-  test('shows a failed automatic backup', async () => {
-    await renderUnlockedApp({
-      async populate(vault, ports) {
-        await vault
-          .getService(AutomaticBackup)
-          .turnOn({ uri: 'content://gone', name: 'Gone' }, BACKUP_PASSWORD);
-        ports.documents.grantedDirectories.createFile = () => Promise.reject(new Error('permission denied'));
-      },
-    });
+  test('shows an automatic backup that failed on a full disk', async () => {
+    const directory = { uri: 'content://backups', name: 'Backups' };
+    const { ports, vault } = await createTestVault();
+    await vault.getService(AutomaticBackup).turnOn(directory, BACKUP_PASSWORD);
+    ports.database.isDiskFull = true;
+    await renderApp(ports);
+    await unlockApp();
     await pressControl('Details');
     expect(await screen.findByText(/Your earlier backups are untouched/)).toBeOnTheScreen();
   });

@@ -1,6 +1,8 @@
 import { concatBytes } from '../crypto/bytes';
 import type { Bytes } from '../ports/crypto';
-import type { ByteSource } from '../ports/fileSystem';
+import type { ByteSink, ByteSource } from '../ports/fileSystem';
+
+export const DISCARDING_SINK: ByteSink = { writeBytes: async () => undefined };
 
 /** Presents chunks of any length as a `ByteSource`. */
 export function createChunkSource(chunks: AsyncIterator<Bytes>): ByteSource {
