@@ -22,6 +22,12 @@ test('tasks', async ({ app }) => {
   await dismissSheet(app);
   await app.pressControl('Close');
 
+  await app.pressControl('Open note Lisbon in May');
+  await app.pressControl('1 task');
+  await app.captureScreen('tasks-in-note');
+  await dismissSheet(app);
+  await app.pressControl('Back');
+
   await app.controls.getByLabel('Notification permission').selectOption('denied');
   await app.pressControl('Water the plants', 'checkbox');
   await app.captureScreen('tasks-denied');

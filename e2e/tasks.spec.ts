@@ -18,16 +18,17 @@ async function addTaskWithReminder(app, title) {
   await expect(app.getControl(title, 'checkbox')).toBeVisible();
 }
 
-test.beforeEach(async ({ app, page }) => {
-  await page.clock.setFixedTime(START_TIME);
+async function openTasksInNewVault(app) {
+  await app.page.clock.setFixedTime(START_TIME);
   await app.createVault();
   await app.openTab('Tasks');
-});
+}
 
 test('acceptance check 9: a reminder appears after 5 minutes in the background, and ticking cancels it', async ({
   app,
   page,
 }) => {
+  await openTasksInNewVault(app);
   await addTaskWithReminder(app, 'Call the bank');
   await addTaskWithReminder(app, 'Book the table');
   await expect(getSchedule(app)).toHaveText('2 scheduled');
@@ -44,6 +45,7 @@ test('acceptance check 9: a reminder appears after 5 minutes in the background, 
 });
 
 test('a tapped reminder opens its task after the overdue auto-lock', async ({ app }) => {
+  await openTasksInNewVault(app);
   await addTaskWithReminder(app, 'Call the bank');
   await expect(getSchedule(app)).toHaveText('1 scheduled');
   await app.pressDeviceControl('Send to background');
@@ -56,6 +58,7 @@ test('a tapped reminder opens its task after the overdue auto-lock', async ({ ap
 });
 
 test('tasks regroup at midnight', async ({ app, page }) => {
+  await openTasksInNewVault(app);
   await page.clock.setFixedTime(new Date('2027-03-10T23:59:59+01:00'));
   await app.pressControl('New task');
   await app.fillField('Title', 'Post the letter');
@@ -64,4 +67,37 @@ test('tasks regroup at midnight', async ({ app, page }) => {
   await expect(app.getControl('Upcoming', 'heading')).toBeVisible();
   await page.clock.setFixedTime(new Date('2027-03-11T00:00:00+01:00'));
   await expect(app.getControl('Today', 'heading')).toBeVisible();
+});
+
+test.describe('in the sample vault', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.loadSampleVault();
+    await app.openTab('Tasks');
+  });
+
+  test('a note adds and ticks its linked tasks', async ({ app }) => {
+    await app.pressControl('Open note Lisbon in May');
+    await app.pressControl('1 task');
+    await app.fillField('New task', 'Pack the camera');
+    await app.pressControl('Add task');
+    await app.pressControl('Pack the camera', 'checkbox');
+    await expect(app.getControl('Pack the camera', 'checkbox')).toBeChecked();
+  });
+
+  test('a title that was typed in a note becomes a task when the list closes', async ({ app }) => {
+    await app.pressControl('Open note Lisbon in May');
+    await app.pressControl('1 task');
+    await app.fillField('New task', 'Pack the camera');
+    await app.getControl('Dismiss').click({ position: { x: 20, y: 20 } });
+    await expect(app.getControl('2 tasks')).toBeVisible();
+  });
+
+  test('the chip of a locked note leads to its gate', async ({ app }) => {
+    await app.pressControl('Fix the bike light');
+    await app.pressControl(/^Linked note/);
+    await app.pressControl('Recovery codes', 'radio');
+    await app.pressControl('Save');
+    await app.pressControl('Open note Recovery codes');
+    await expect(app.getField('Note password')).toBeVisible();
+  });
 });
