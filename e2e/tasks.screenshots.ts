@@ -8,7 +8,7 @@ test('tasks', async ({ app }) => {
   await app.loadSampleVault();
   await app.openTab('Tasks');
   await app.captureScreen('tasks-list');
-  await app.pressControl(/^Call about the lease,/);
+  await app.getControl(/^Call about the lease,/).click({ position: { x: 40, y: 24 } });
   await app.getField('Title').waitFor();
   await app.captureScreen('tasks-form');
   await app.pressControl(/^Due/);

@@ -11,8 +11,10 @@ import { useTileColors } from '../../ui/Tile';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
-const CHIP_HEIGHT = 22;
-const TOUCH_MARGIN = (MIN_TOUCH_SIZE - CHIP_HEIGHT) / 2;
+const CHIP_HEIGHT = 26;
+/** The touch target extends mostly downwards, so that a tap on the title above still opens the task. */
+const TOP_TOUCH_MARGIN = 4;
+const BOTTOM_TOUCH_MARGIN = MIN_TOUCH_SIZE - CHIP_HEIGHT - TOP_TOUCH_MARGIN;
 
 export function NoteChip({ note }: { note: NoteSummary }) {
   const { t } = useTranslation();
@@ -35,13 +37,19 @@ export function NoteChip({ note }: { note: NoteSummary }) {
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%', paddingVertical: TOUCH_MARGIN, marginVertical: -TOUCH_MARGIN },
+  target: {
+    maxWidth: '100%',
+    paddingTop: TOP_TOUCH_MARGIN,
+    marginTop: -TOP_TOUCH_MARGIN,
+    paddingBottom: BOTTOM_TOUCH_MARGIN,
+    marginBottom: -BOTTOM_TOUCH_MARGIN,
+  },
   chip: {
     minHeight: CHIP_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 10,
     borderRadius: radius.pill,
   },
   title: { flexShrink: 1 },
