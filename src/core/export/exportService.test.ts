@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 
+import { populateSampleVault } from '../../../dev/sampleVault';
 import { readImport } from '../../../test/fixtures/readImport';
 import {
   createCard,
@@ -13,15 +14,17 @@ import {
 } from '../../../test/records';
 import { createTestVault, executeSql, restartTestVault } from '../../../test/testVault';
 import { CancelledError } from '../async/cancellation';
+import { createYielder } from '../async/timeSlicing';
 import { attachmentType } from '../attachments/attachment';
 import { AttachmentFiles } from '../attachments/attachmentFiles';
 import { DOCUMENT_TYPES, entryType } from '../entries/entry';
 import { createMemorySource } from '../files/fileAccess';
+import { createImportPlan } from '../import/importPlan';
 import { folderType } from '../notes/folder';
 import { NOTE_COLORS, noteType } from '../notes/note';
 import { createMediaNode } from '../notes/richText';
 import { OTP_ALGORITHMS, otpAccountType } from '../otp/otpAccount';
-import { ExportService } from './exportService';
+import { EXPORT_KINDS, ExportService } from './exportService';
 
 const MEDIA_BYTES = Uint8Array.from({ length: 2_500_000 }, (_, index) => index % 251);
 const getCategoryName = ({ id, name }) => name ?? id;
@@ -158,6 +161,14 @@ describe('in a new vault', () => {
   let context;
   beforeEach(async () => {
     context = await createTestVault();
+  });
+
+  test.each(EXPORT_KINDS)('importing the %s of the sample vault into it adds nothing', async (kind) => {
+    await populateSampleVault(context.vault, context.ports);
+    const { items, itemCount } = await exportAndImport(context, kind);
+    const plan = await createImportPlan(context.vault, context.ports.crypto, items, createYielder());
+    expect(plan).toMatchObject({ newItems: [], leftOut: [], duplicates: { length: itemCount } });
+    expect(itemCount).toBeGreaterThan(1);
   });
 
   test('a login carries its linked code', async () => {

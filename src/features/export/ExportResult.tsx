@@ -39,7 +39,14 @@ function OmittedItemRow({ item: { title, reason } }: { item: OmittedItem }) {
 function ResultSummary({ file: { kind, fileName, itemCount } }: { file: ExportedFile }) {
   const { t } = useTranslation();
   if (itemCount === 0) {
-    return <StatusHeading icon={FileX} color="neutral" title={t('export.nothingExported')} message="" />;
+    return (
+      <StatusHeading
+        icon={FileX}
+        color="neutral"
+        title={t('export.nothingExported')}
+        message={t('export.notIncluded')}
+      />
+    );
   }
   return (
     <View style={styles.summary}>
