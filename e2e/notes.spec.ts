@@ -108,6 +108,16 @@ test('text typed just before an auto-lock is kept', async ({ app, page }) => {
   await expect(getBody(app)).toHaveText('last words');
 });
 
+test('edits in the middle of a note are saved in position', async ({ app, page }) => {
+  await startNote(app, 'Lines');
+  await page.keyboard.type('one\ntwo\nthree');
+  await reopenNote(app, 'Lines');
+  await getBody(app).getByText('two').click();
+  await page.keyboard.type('!\ninserted');
+  await reopenNote(app, 'Lines');
+  await expect(getBody(app).locator('p')).toHaveText(['one', 'two!', 'inserted', 'three']);
+});
+
 test('a checklist keeps its ticks', async ({ app, page }) => {
   await startNote(app, 'Shopping');
   await app.pressControl('Checklist', 'switch');

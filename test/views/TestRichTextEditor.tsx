@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
 import { Pressable, TextInput, View } from 'react-native';
 
 import { createMediaNode, getMediaIds, getPlainText } from '../../src/core/notes/richText';
+import { createBlockPatch } from '../../src/features/notes/editor/blockPatch';
 
 /** A plain text field behind the editor's props. Media follows the text. */
 export function TestRichTextEditor({
@@ -19,7 +20,7 @@ export function TestRichTextEditor({
     const { text, mediaIds } = { ...content, ...changes };
     setContent({ text, mediaIds });
     const paragraph = { type: 'paragraph', content: text ? [{ type: 'text', text }] : [] };
-    onChange(JSON.stringify({ type: 'doc', content: [paragraph, ...mediaIds.map(createMediaNode)] }));
+    onChange(JSON.stringify(createBlockPatch([], [paragraph, ...mediaIds.map(createMediaNode)])));
   }
 
   const loadContent = useEffectEvent(async () => {

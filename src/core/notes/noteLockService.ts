@@ -1,3 +1,4 @@
+import { createYielder } from '../async/timeSlicing';
 import { unwrapKeyWithPassword, wrapKeyWithPassword } from '../crypto/passwordKeys';
 import { DecryptionError, SecretKey, withKey } from '../crypto/secretKey';
 import type { Ports } from '../ports';
@@ -77,7 +78,9 @@ export class NoteLockService {
         body,
         updatedAt: markEdited(note),
       }));
+      const yieldIfDue = createYielder();
       for (const { id } of notes.getVersions(access.noteId)) {
+        await yieldIfDue();
         const revision = await notes.readVersion(access, id);
         if (!revision) continue;
         const versionBody = await encodeBody(crypto, nextAccess, revision.content);

@@ -10,6 +10,7 @@ import { showToast } from '../../../ui/toast';
 import { usePlatformViews } from '../../shell/appContext';
 import { useService } from '../../shell/vaultHooks';
 import { getAspectRatio, MediaFrame } from '../media/MediaFrame';
+import { applyBlockPatch, type BlockPatch } from './blockPatch';
 import { DOCUMENT_METRICS } from './documentMetrics';
 import { DocumentView } from './DocumentView';
 import type { EditorHandle, EditorStatus } from './editorProps';
@@ -53,6 +54,7 @@ function EditorPage({
   const { fontScale } = useWindowDimensions();
   const isRightToLeft = useIsRightToLeft();
   const [isReady, setIsReady] = useState(false);
+  const pageBlocksRef = useRef<RichTextNode[]>([]);
   // The bridge binds a ref to the first WebView that it is given to, so every page needs its own.
   const pageRef = useRef<EditorHandle>(null);
   useImperativeHandle(
@@ -60,6 +62,14 @@ function EditorPage({
     () => ({ runCommand: (command) => pageRef.current?.runCommand?.(command) }),
     [],
   );
+
+  function applyEdit(patchJson: string) {
+    pageBlocksRef.current = applyBlockPatch(
+      pageBlocksRef.current,
+      JSON.parse(patchJson) as BlockPatch<RichTextNode>,
+    );
+    session.setDocument({ type: 'doc', content: pageBlocksRef.current });
+  }
 
   async function loadPreview(attachmentId: string) {
     const media = session.draft.getMedia(attachmentId);
@@ -93,7 +103,7 @@ function EditorPage({
         }}
         loadDocument={async () => JSON.stringify(session.draft.getDocument())}
         loadPreview={loadPreview}
-        onChange={(documentJson) => session.setDocument(JSON.parse(documentJson) as RichTextNode)}
+        onChange={applyEdit}
         onStatusChange={(status) => {
           setIsReady(true);
           onStatusChange(status);

@@ -33,8 +33,11 @@ export interface EditorCallbacks {
   loadDocument: () => Promise<string>;
   /** Resolves to null when the media is missing or damaged. */
   loadPreview: (attachmentId: string) => Promise<MediaPreview | null>;
-  /** Receives the whole document after every edit, since a suspended page cannot be asked for it. */
-  onChange: (documentJson: string) => void;
+  /**
+   * Receives every edit at once as a JSON `BlockPatch`, since a suspended page cannot be asked for its text.
+   * The first patch of a page holds the whole document.
+   */
+  onChange: (patchJson: string) => void;
   /** The first call means that the document is on screen. */
   onStatusChange: (status: EditorStatus) => void;
   onOpenMedia: (attachmentId: string) => void;

@@ -6,6 +6,7 @@ import { Plugin } from '@tiptap/pm/state';
 import { StarterKit } from '@tiptap/starter-kit';
 
 import type { RichTextNode } from '../../../../core/notes/richText';
+import { createBlockPatch } from '../blockPatch';
 import { getEditorStatus } from './editorCommands';
 import { createMediaExtension, type GetEditorProps } from './mediaNode';
 
@@ -27,6 +28,15 @@ const InertLink = Mark.create({
   }),
   parseHTML: () => [{ tag: 'a[href]' }, { tag: 'span[data-href]' }],
   renderHTML: ({ HTMLAttributes }) => ['span', HTMLAttributes, 0],
+});
+
+/** Tiptap's own code mark excludes every other mark, which would drop an imported link around code. */
+const InlineCode = Mark.create({
+  name: 'code',
+  code: true,
+  inclusive: false,
+  parseHTML: () => [{ tag: 'code' }],
+  renderHTML: () => ['code', 0],
 });
 
 function getDepth(node: Node): number {
@@ -73,8 +83,9 @@ export function createEditor(container: HTMLElement, documentJson: string, getPr
   const { labels } = getProps();
   const extensions = [
     // A trailing node would edit a note that was only opened.
-    StarterKit.configure({ link: false, trailingNode: false, dropcursor: false }),
+    StarterKit.configure({ code: false, link: false, trailingNode: false, dropcursor: false }),
     InertLink,
+    InlineCode,
     TaskList,
     TaskItem.configure({
       nested: true,
@@ -91,6 +102,15 @@ export function createEditor(container: HTMLElement, documentJson: string, getPr
     if (JSON.stringify(status) === reportedStatusJson) return;
     reportedStatusJson = JSON.stringify(status);
     getProps().onStatusChange(status);
+  }
+
+  // ProseMirror nodes are immutable, so an unchanged block keeps its identity.
+  let reportedBlocks: readonly Node[] = [];
+  function reportEdit({ editor }: { editor: Editor }) {
+    const blocks = editor.state.doc.children;
+    const patch = createBlockPatch(reportedBlocks, blocks);
+    reportedBlocks = blocks;
+    getProps().onChange(JSON.stringify(patch));
   }
 
   return new Editor({
@@ -115,6 +135,6 @@ export function createEditor(container: HTMLElement, documentJson: string, getPr
     },
     onCreate: reportStatus,
     onTransaction: reportStatus,
-    onUpdate: ({ editor }) => getProps().onChange(JSON.stringify(editor.getJSON())),
+    onUpdate: reportEdit,
   });
 }
