@@ -3,16 +3,15 @@ import Check from 'lucide-react-native/icons/check';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import FileX from 'lucide-react-native/icons/file-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { PageHeading } from '../../ui/PageHeading';
 import { ProgressPanel } from '../../ui/ProgressPanel';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { IconTile } from '../../ui/Tile';
 import { spacing } from '../../ui/tokens';
@@ -77,8 +76,8 @@ export function RefusedStep({
       footer={<Button label={t('transfer.chooseAnotherFile')} onPress={onPickFiles} />}
     >
       <View style={styles.centered}>
-        <Outcome
-          tile={<IconTile icon={FileX} color="red" size={96} />}
+        <PageHeading
+          emblem={<IconTile icon={FileX} color="red" size={96} />}
           title={t('transfer.refusedTitle')}
           message={t('transfer.nothingChanged')}
         />
@@ -103,8 +102,8 @@ export function DoneStep({ itemCount, hasUnencryptedFile, hasLeftOutItems }: Don
   return (
     <Screen header={<ImportHeader />} footer={<Button label={t('common.done')} onPress={goBack} />}>
       <View style={styles.centered}>
-        <Outcome
-          tile={<IconTile icon={Check} size={96} />}
+        <PageHeading
+          emblem={<IconTile icon={Check} size={96} />}
           title={title}
           message={t('transfer.done.message')}
         />
@@ -122,22 +121,6 @@ export function DoneStep({ itemCount, hasUnencryptedFile, hasLeftOutItems }: Don
   );
 }
 
-function Outcome({ tile, title, message }: { tile: ReactNode; title: string; message: string }) {
-  return (
-    <View style={styles.outcome}>
-      {tile}
-      <Text role="heading" variant="title" isCentered style={styles.title}>
-        {title}
-      </Text>
-      <Text color="textMuted" isCentered>
-        {message}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   centered: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingBottom: spacing.xxl },
-  outcome: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.md },
-  title: { marginTop: spacing.lg },
 });

@@ -90,16 +90,13 @@ const itemSchema = z.looseObject({
 
 type BitwardenItem = z.infer<typeof itemSchema>;
 
-/** The first field of each name belongs to the document; it is dropped when empty or already in `contentFields`. */
-function assignIdentityRoles(customFields: SourceField[], contentFields: SourceField[]): SourceField[] {
+/** Only the first field of each name belongs to the document; later ones are the user's own. */
+function assignIdentityRoles(customFields: SourceField[]): SourceField[] {
   const unassignedRoles = new Map(IDENTITY_FIELD_ROLES);
-  return customFields.flatMap((field) => {
+  return customFields.map((field) => {
     const role = unassignedRoles.get(field.name);
-    if (!unassignedRoles.delete(field.name)) return [field];
-    const isRepeatedNumber =
-      role === 'documentNumber' &&
-      contentFields.some(({ isHidden, value }) => isHidden && value === field.value);
-    return isRepeatedNumber ? [] : createField(field.name, field.value, role);
+    unassignedRoles.delete(field.name);
+    return { ...field, role };
   });
 }
 
@@ -133,7 +130,7 @@ function readFields(item: BitwardenItem): SourceField[] {
   return [
     ...loginFields,
     ...contentFields,
-    ...(isExportedByThisApp ? assignIdentityRoles(customFields, contentFields) : customFields),
+    ...(isExportedByThisApp ? assignIdentityRoles(customFields) : customFields),
   ];
 }
 
