@@ -23,7 +23,7 @@ test('password audit lists reused and weak passwords and leads to the fix', asyn
 
 test('expiry reminder creates a task whose notification fires ahead of the expiry', async ({ app, page }) => {
   await app.pressControl(/^Password health/);
-  await expect(app.getControl('Passport, Expires 21 Mar 2027')).toBeVisible();
+  await expect(app.getControl('Passport, 21 Mar 2027')).toBeVisible();
   await app.pressControl('Remind me, Passport');
   await expect(app.getText('Reminder set for 19 Feb 2027')).toBeVisible();
 

@@ -57,6 +57,19 @@ test('a tapped reminder opens its task after the overdue auto-lock', async ({ ap
   await expect(app.getControl('Call the bank', 'checkbox')).toBeChecked();
 });
 
+test('a tapped reminder does not open a second form over the restored one', async ({ app }) => {
+  await openTasksInNewVault(app);
+  await addTaskWithReminder(app, 'Call the bank');
+  await app.pressControl(/^Call the bank,/);
+  await app.getField('Title').waitFor();
+  await app.pressDeviceControl('Send to background');
+  await app.pressDeviceControl('Skip 5 minutes');
+  await getTray(app).click();
+  await app.unlockVault();
+  await app.pressControl('Close');
+  await expect(app.getControl('Call the bank', 'checkbox')).toBeVisible();
+});
+
 test('tasks regroup at midnight', async ({ app, page }) => {
   await openTasksInNewVault(app);
   await page.clock.setFixedTime(new Date('2027-03-10T23:59:59+01:00'));

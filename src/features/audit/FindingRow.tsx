@@ -59,7 +59,8 @@ export const FindingRow = memo(function FindingRow({ finding }: { finding: Findi
     if (finding.kind === 'reused') return getReuseText(finding.reuse);
     if (finding.kind === 'weak') return t('audit.easyToGuess');
     const date = formatDate(getExpiryTime(finding.expiryDate));
-    return t(finding.kind === 'expired' ? 'audit.expired' : 'audit.expires', { date });
+    // Beside the Remind me button, a narrow screen has room for the date alone.
+    return finding.kind === 'expired' ? t('audit.expired', { date }) : date;
   }
 
   return (
