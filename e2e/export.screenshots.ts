@@ -15,7 +15,8 @@ test('export', async ({ app }) => {
   await app.captureScreen('export-password');
 
   // The sample vault exports too quickly to see the progress, so the exporter's code is held back.
-  const { promise: isReleased, resolve: releaseRequests } = Promise.withResolvers();
+  let releaseRequests;
+  const isReleased = new Promise((resolve) => (releaseRequests = resolve));
   await app.page.route('**/markdownExport*', (route) => isReleased.then(() => route.fallback()));
   await app.pressControl('Export');
   await app.getText('Making your file').waitFor();

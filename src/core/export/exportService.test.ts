@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 
-import { populateSampleVault } from '../../../dev/sampleVault';
+import { addSampleAccounts } from '../../../dev/sampleVault/accounts';
+import { addSampleEntries } from '../../../dev/sampleVault/entries';
 import { readImport } from '../../../test/fixtures/readImport';
 import {
   createCard,
@@ -163,8 +164,11 @@ describe('in a new vault', () => {
     context = await createTestVault();
   });
 
-  test.each(EXPORT_KINDS)('importing the %s of the sample vault into it adds nothing', async (kind) => {
-    await populateSampleVault(context.vault, context.ports);
+  test.each(EXPORT_KINDS)('importing exported %s into the same vault adds nothing', async (kind) => {
+    await addSampleAccounts(context.vault, context.ports);
+    await addSampleEntries(context.vault, context.ports);
+    await putRecords(context.store, noteType, [createNote()]);
+    await putNoteWithMedia(context);
     const { items, itemCount } = await exportAndImport(context, kind);
     const plan = await createImportPlan(context.vault, context.ports.crypto, items, createYielder());
     expect(plan).toMatchObject({ newItems: [], leftOut: [], duplicates: { length: itemCount } });

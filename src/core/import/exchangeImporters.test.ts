@@ -60,21 +60,28 @@ async function assertValidItemsOrTypedError(name, content, password = null) {
 }
 
 test.each([
-  ['aegis.json', codes.createAegisExport()],
-  ['aegis-encrypted.json', codes.createEncryptedAegisExport(), codes.CODES_PASSWORD],
-  ['plain.2fas', codes.createTwoFasExport()],
-  ['encrypted.2fas', codes.createEncryptedTwoFasExport(), codes.CODES_PASSWORD],
-  ['andotp.json', codes.createAndOtpExport()],
-  ['andotp.json.aes', codes.createLegacyAndOtpExport(), codes.CODES_PASSWORD],
-  ['links.txt', `${codes.OTP_LINK}\n${codes.createTransferLink('a', 0, 1)}`],
-  ['keep.json', KEEP_NOTE],
-  ['takeout.zip', createZip({ 'Keep/a.json': KEEP_NOTE })],
-  ['notes.enex', notes.createEnex(notes.createEnexNote(ENML, notes.createEnexResource()))],
-  ['note.md', MARKDOWN],
-  ['notes.zip', createZip({ 'a.md': MARKDOWN, 'e.png': notes.IMAGE_BYTES })],
-  ['version4.kdbx', createKdbx(KEEPASS_XML), KDBX_PASSWORD],
-  ['version3.kdbx', readFileSync('test/fixtures/keepass/kdbx3-key-file.kdbx').subarray(0, 260)],
-])('a mutated %s yields valid items or a typed error', async (name, content, password = null) => {
+  { name: 'aegis.json', content: codes.createAegisExport() },
+  {
+    name: 'aegis-encrypted.json',
+    content: codes.createEncryptedAegisExport(),
+    password: codes.CODES_PASSWORD,
+  },
+  { name: 'plain.2fas', content: codes.createTwoFasExport() },
+  { name: 'encrypted.2fas', content: codes.createEncryptedTwoFasExport(), password: codes.CODES_PASSWORD },
+  { name: 'andotp.json', content: codes.createAndOtpExport() },
+  { name: 'andotp.json.aes', content: codes.createLegacyAndOtpExport(), password: codes.CODES_PASSWORD },
+  { name: 'links.txt', content: `${codes.OTP_LINK}\n${codes.createTransferLink('a', 0, 1)}` },
+  { name: 'keep.json', content: KEEP_NOTE },
+  { name: 'takeout.zip', content: createZip({ 'Keep/a.json': KEEP_NOTE }) },
+  { name: 'notes.enex', content: notes.createEnex(notes.createEnexNote(ENML, notes.createEnexResource())) },
+  { name: 'note.md', content: MARKDOWN },
+  { name: 'notes.zip', content: createZip({ 'a.md': MARKDOWN, 'e.png': notes.IMAGE_BYTES }) },
+  { name: 'version4.kdbx', content: createKdbx(KEEPASS_XML), password: KDBX_PASSWORD },
+  {
+    name: 'version3.kdbx',
+    content: readFileSync('test/fixtures/keepass/kdbx3-key-file.kdbx').subarray(0, 260),
+  },
+])('a mutated $name yields valid items or a typed error', async ({ name, content, password }) => {
   await fc.assert(
     fc.asyncProperty(editsArbitrary, (edits) =>
       assertValidItemsOrTypedError(name, applyEdits(content, edits), password),
