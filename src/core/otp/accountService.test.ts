@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import jsQR from 'jsqr';
 
 import { createOtpAccount, putRecords } from '../../../test/records';
-import { createTestVault, restartTestVault } from '../../../test/testVault';
+import { createTestVault, executeSql, restartTestVault } from '../../../test/testVault';
 import { encodeAccountQrCode } from './accountQrCode';
 import { AccountService, sortActiveAccounts } from './accountService';
 import { otpAccountType } from './otpAccount';
@@ -40,6 +40,14 @@ test('adds an account whose only copy is in the trash', async () => {
   const account = createParameters('Site');
   const { service } = await createService([{ ...account, deletedAt: Date.now() }]);
   expect(await service.addAccounts([account])).toBe(1);
+});
+
+test('adds an account whose only copy is damaged', async () => {
+  const account = createParameters('Site');
+  const { ports } = await createService([{ ...account, id: 'damaged' }]);
+  await executeSql(ports, "UPDATE records SET ciphertext = zeroblob(64) WHERE id = 'damaged'");
+  const { vault } = await restartTestVault(ports);
+  expect(await vault.getService(AccountService).addAccounts([account])).toBe(1);
 });
 
 test('an update keeps the secret', async () => {

@@ -2,15 +2,20 @@ import { createId } from '../crypto/ids';
 import type { Ports } from '../ports';
 import { compareText } from '../search/searchText';
 import type { UnlockedVault } from '../session/unlockedVault';
+import { ignoreDamage } from '../storage/errors';
 import { getNextUpdatedAt } from '../storage/recordType';
 import { getNextSortOrder, sortBySortOrder } from '../storage/sortOrder';
 import type { Transaction } from '../storage/transaction';
 import { type OtpAccount, type OtpAccountSummary, otpAccountType, type OtpParameters } from './otpAccount';
 import { getCodeIdentity } from './totp';
 
+function getNameKey({ issuer, label }: Pick<OtpParameters, 'issuer' | 'label'>): string {
+  return JSON.stringify([issuer, label]);
+}
+
 /** Equal for accounts with the same names and the same codes. It contains the secret. */
 export function getAccountIdentity(account: OtpParameters): string {
-  return JSON.stringify([account.issuer, account.label, getCodeIdentity(account)]);
+  return `${getNameKey(account)}${getCodeIdentity(account)}`;
 }
 
 /** Returns the `candidates` that repeat neither one of `storedAccounts` nor an earlier candidate. */
@@ -51,7 +56,7 @@ export class AccountService {
   /** Appends the accounts that the vault does not hold yet, in one transaction. Resolves to their count. */
   addAccounts(candidates: readonly OtpParameters[]): Promise<number> {
     return this.vault.store.transact(async (transaction) => {
-      const newAccounts = filterNewAccounts(candidates, await this.loadActiveAccounts());
+      const newAccounts = filterNewAccounts(candidates, await this.loadAccountsByNames(candidates));
       const firstSortOrder = getNextSortOrder(this.vault.store.getSummaries(otpAccountType));
       const createdAt = this.ports.clock.getCurrentTimeMs();
       newAccounts.forEach((parameters, index) =>
@@ -114,6 +119,19 @@ export class AccountService {
         sortedAccounts.map(({ id }) => id),
       );
     });
+  }
+
+  /** Decrypts only the active accounts that share their names with a candidate. A damaged one is no duplicate. */
+  private async loadAccountsByNames(candidates: readonly OtpParameters[]): Promise<OtpAccount[]> {
+    const { store } = this.vault;
+    const nameKeys = new Set(candidates.map(getNameKey));
+    const accounts: OtpAccount[] = [];
+    for (const summary of store.getSummaries(otpAccountType)) {
+      if (summary.deletedAt !== null || !nameKeys.has(getNameKey(summary))) continue;
+      const account = await store.findRecord(otpAccountType, summary.id).catch(ignoreDamage);
+      if (account) accounts.push(account);
+    }
+    return accounts;
   }
 
   private getOrderedAccounts(): OtpAccountSummary[] {

@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
   },
   code: { letterSpacing: 0.5 },
   // Two lines fit beside the code, so the card keeps its height on a narrow screen.
-  next: { flexShrink: 1, lineHeight: 17, paddingBottom: spacing.xs },
+  next: { flexShrink: 1, lineHeight: 17, textAlign: 'right', paddingBottom: spacing.xs },
 });

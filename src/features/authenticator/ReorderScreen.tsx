@@ -10,6 +10,7 @@ import { AccountService } from '../../core/otp/accountService';
 import type { OtpAccountSummary } from '../../core/otp/otpAccount';
 import { confirmAction } from '../../ui/dialogs';
 import { IconButton } from '../../ui/IconButton';
+import { ReorderList } from '../../ui/ReorderList';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
@@ -17,8 +18,8 @@ import { usePorts } from '../shell/appContext';
 import { NavigationHeader } from '../shell/headers';
 import { useAction } from '../shell/useAction';
 import { useService } from '../shell/vaultHooks';
+import { AccountItemRow } from './AccountItemRow';
 import { CodesGateGuard } from './CodesGateGuard';
-import { ReorderList } from './ReorderList';
 import { useAccountActions } from './useAccountActions';
 import { useActiveAccounts } from './useActiveAccounts';
 
@@ -83,7 +84,13 @@ function ReorderContent() {
       <Text variant="secondary" color="textMuted" style={styles.hint}>
         {t(accounts.length > 0 ? 'authenticator.reorder.hint' : 'authenticator.empty.title')}
       </Text>
-      <ReorderList accounts={accounts} onPressAccount={showRowMenu} onMoveAccount={moveAccount} />
+      <ReorderList
+        items={accounts}
+        onMove={moveAccount}
+        renderRow={(account, index, handle) => (
+          <AccountItemRow account={account} onPress={() => showRowMenu(account, index)} action={handle} />
+        )}
+      />
     </Screen>
   );
 }

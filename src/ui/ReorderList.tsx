@@ -1,28 +1,27 @@
 import { FlashList } from '@shopify/flash-list';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { OtpAccountSummary } from '../../core/otp/otpAccount';
-import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
-import { useTheme } from '../../ui/theme';
-import { FLOATING_SHADOW, radius, spacing } from '../../ui/tokens';
-import { AccountItemRow } from './AccountItemRow';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { useTheme } from './theme';
+import { FLOATING_SHADOW, radius, spacing } from './tokens';
 
 const ROW_GAP = spacing.sm;
 const ROW_TEXT_HEIGHT = 42;
 const ROW_PADDING = 22;
 const MARKER_HEIGHT = 3;
 
-interface ReorderListProps {
-  accounts: readonly OtpAccountSummary[];
-  onPressAccount: (account: OtpAccountSummary, index: number) => void;
-  onMoveAccount: (accountId: string, targetIndex: number) => void;
+interface ReorderListProps<TItem> {
+  items: readonly TItem[];
+  /** Returns an `ItemRow` with `handle` as its action. The caller offers another way to move for screen readers. */
+  renderRow: (item: TItem, index: number, handle: ReactNode) => ReactNode;
+  onMove: (id: string, targetIndex: number) => void;
 }
 
 /** Rows have one height, so a drag distance converts to an index without measuring. */
@@ -45,17 +44,21 @@ function Grip() {
 }
 
 /** A virtualized list whose rows are dragged by a handle. A copy follows the finger and a line marks the target. */
-export function ReorderList({ accounts, onPressAccount, onMoveAccount }: ReorderListProps) {
+export function ReorderList<TItem extends { id: string }>({
+  items,
+  renderRow,
+  onMove,
+}: ReorderListProps<TItem>) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const rowPitch = useRowPitch();
   const [draggedIndex, setDraggedIndex] = useState(-1);
   const scrollOffset = useSharedValue(0);
   const dragOffset = useSharedValue(0);
-  const draggedAccount = accounts[draggedIndex];
-  const rowCount = accounts.length;
+  const draggedItem = items[draggedIndex];
+  const rowCount = items.length;
 
-  function createDragGesture(accountId: string, index: number) {
+  function createDragGesture(id: string, index: number) {
     return Gesture.Pan()
       .minDistance(0)
       .onStart(() => {
@@ -65,7 +68,7 @@ export function ReorderList({ accounts, onPressAccount, onMoveAccount }: Reorder
       .onUpdate(({ translationY }) => dragOffset.set(translationY))
       .onEnd(({ translationY }, isCompleted) => {
         const targetIndex = getTargetIndex(index, translationY / rowPitch, rowCount);
-        if (isCompleted && targetIndex !== index) scheduleOnRN(onMoveAccount, accountId, targetIndex);
+        if (isCompleted && targetIndex !== index) scheduleOnRN(onMove, id, targetIndex);
         scheduleOnRN(setDraggedIndex, -1);
       });
   }
@@ -83,35 +86,31 @@ export function ReorderList({ accounts, onPressAccount, onMoveAccount }: Reorder
   return (
     <View style={styles.container}>
       <FlashList
-        data={accounts}
+        data={items}
         keyExtractor={({ id }) => id}
-        scrollEnabled={!draggedAccount}
+        scrollEnabled={!draggedItem}
         onScroll={({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.y)}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: insets.bottom + spacing.lg }}
         renderItem={({ item, index }) => (
           <View style={[styles.cell, { height: rowPitch }, index === draggedIndex && styles.dimmed]}>
             <Card>
-              <AccountItemRow
-                account={item}
-                onPress={() => onPressAccount(item, index)}
-                action={
-                  <GestureDetector gesture={createDragGesture(item.id, index)}>
-                    <Grip />
-                  </GestureDetector>
-                }
-              />
+              {renderRow(
+                item,
+                index,
+                <GestureDetector gesture={createDragGesture(item.id, index)}>
+                  <Grip />
+                </GestureDetector>,
+              )}
             </Card>
           </View>
         )}
       />
-      {draggedAccount && (
+      {draggedItem && (
         <View aria-hidden style={styles.overlay}>
           <Animated.View style={[styles.marker, { backgroundColor: colors.accent }, markerStyle]} />
           <Animated.View style={[styles.copy, { borderColor: colors.accent }, copyStyle]}>
-            <Card>
-              <AccountItemRow account={draggedAccount} action={<Grip />} />
-            </Card>
+            <Card>{renderRow(draggedItem, draggedIndex, <Grip />)}</Card>
           </Animated.View>
         </View>
       )}
