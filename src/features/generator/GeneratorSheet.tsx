@@ -130,7 +130,7 @@ export function requestGeneratedPassword(): Promise<string | undefined> {
 const styles = StyleSheet.create({
   result: { minHeight: 100, justifyContent: 'center', gap: spacing.sm, padding: spacing.md },
   secret: { minHeight: 48, justifyContent: 'center' },
-  largeSecret: { fontSize: 22, lineHeight: 28 },
+  largeSecret: { fontSize: 20, lineHeight: 28 },
   buttons: { flexDirection: 'row', gap: spacing.md },
   button: { flex: 1 },
 });

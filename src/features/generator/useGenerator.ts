@@ -1,23 +1,20 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import {
-  type GeneratedSecret,
-  type GeneratorOptions,
-  generatorOptionsSetting,
-} from '../../core/generator/options';
+import { GeneratorPreferences } from '../../core/generator/generatorPreferences';
+import type { GeneratedSecret, GeneratorOptions } from '../../core/generator/options';
 import { generatePassphrase, loadWordList } from '../../core/generator/passphrase';
 import { generatePassword } from '../../core/generator/password';
 import { usePorts } from '../shell/appContext';
 import { useErrorReporter } from '../shell/useAction';
-import { useSetting } from '../shell/vaultHooks';
+import { useService } from '../shell/vaultHooks';
 
 /** Generates a new secret whenever an option changes, and remembers the options. */
 export function useGenerator() {
   const { crypto } = usePorts();
   const reportError = useErrorReporter();
-  const [storedOptions, storeOptions] = useSetting(generatorOptionsSetting);
+  const preferences = useService(GeneratorPreferences);
   const [wordList, setWordList] = useState<readonly string[] | null>(null);
-  const [{ options, secret }, setResult] = useState(() => createResult(storedOptions, null));
+  const [{ options, secret }, setResult] = useState(() => createResult(preferences.getOptions(), null));
 
   /** `secret` is null while the word list loads and when every character set is off. */
   function createResult(nextOptions: GeneratorOptions, words: readonly string[] | null) {
@@ -41,7 +38,7 @@ export function useGenerator() {
     const nextOptions = { ...options, ...changes };
     setResult(createResult(nextOptions, wordList));
     // The options apply whether or not they can be remembered.
-    storeOptions(nextOptions).catch(() => undefined);
+    preferences.saveOptions(nextOptions).catch(() => undefined);
   }
 
   return {

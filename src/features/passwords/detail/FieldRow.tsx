@@ -36,7 +36,7 @@ export function FieldRow({ label, value, mask, onCopy, action }: FieldRowProps) 
         {!mask && <Text>{value}</Text>}
         {!!mask && isRevealed && <SecretText value={value} />}
         {!!mask && !isRevealed && (
-          <Text variant="secret" aria-label={t('passwords.hiddenValue')} numberOfLines={1}>
+          <Text variant="secret" aria-label={t('passwords.hiddenValue')}>
             {mask}
           </Text>
         )}
