@@ -237,6 +237,7 @@ describe('generator', () => {
     await openGenerator();
     await pressControl('Symbols', 'switch');
     await pressControl('Use');
+    await screen.findByDisplayValue(/^[A-Za-z\d]{20}$/);
     await pressControl('Generate');
     expect(await screen.findByRole('switch', { name: 'Symbols' })).not.toBeChecked();
   });
