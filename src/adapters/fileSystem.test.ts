@@ -4,7 +4,7 @@ import { createFileSystemAdapter } from './fileSystem';
 
 jest.mock('expo-file-system', () => require('../../test/expoFileSystemMock'));
 jest.mock('../../modules/secure-notes', () => ({
-  secureNotesModule: { deleteSystemPickerCopies: jest.fn() },
+  secureNotesModule: { deleteSystemPickerCopies: jest.fn(), syncFile: jest.fn() },
 }));
 
 const fileSystem = createFileSystemAdapter();
@@ -26,6 +26,11 @@ test('lists a missing directory as empty', async () => {
 test('creates a missing file before it opens it for writing', async () => {
   await fileSystem.openWriter('file:///cache/a');
   expect(openFile).toHaveBeenLastCalledWith('file:///cache/a', 'wt');
+});
+
+test('syncs a written file to storage when it is closed', async () => {
+  await (await fileSystem.openWriter('file:///cache/a')).closeFile();
+  expect(secureNotesModule.syncFile).toHaveBeenCalledWith('file:///cache/a');
 });
 
 test('opens a file read-only for reading', async () => {

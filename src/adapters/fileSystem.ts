@@ -42,7 +42,10 @@ export function createFileSystemAdapter(): FileSystemPort {
       const handle = file.open(FileMode.Truncate);
       return {
         writeBytes: async (bytes) => handle.writeBytes(bytes),
-        closeFile: async () => handle.close(),
+        async closeFile() {
+          handle.close();
+          await secureNotesModule.syncFile(uri);
+        },
       };
     },
 

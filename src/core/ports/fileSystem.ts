@@ -22,6 +22,7 @@ export interface FileReader extends ByteSource {
 }
 
 export interface FileWriter extends ByteSink {
+  /** Resolves once the bytes are on storage, so a record may then reference the file. */
   closeFile(): Promise<void>;
 }
 
