@@ -121,6 +121,11 @@ module.exports = defineConfig([
     files: TEST_FILES,
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  // bench/ installs its own packages on its first run.
+  {
+    files: ['bench/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^(better-sqlite3|kdbxweb|esbuild)$'] }] },
+  },
   // Playwright fixtures receive a callback named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

@@ -29,6 +29,7 @@ body,
 }
 
 #phone {
+  position: relative;
   display: flex;
   flex-direction: column;
   width: var(--phone-width, 390px);
@@ -39,16 +40,19 @@ body,
 }
 
 #phone .status-bar {
-  flex: none;
+  position: absolute;
+  z-index: 1;
+  pointer-events: none;
   padding: 20px 36px 6px;
   font:
     15px/20px Inter_600SemiBold,
     system-ui;
 }
 
-#phone .home-bar {
-  flex: none;
-  height: 18px;
+/* react-native-safe-area-context reads the insets from the padding of this probe element. */
+body > div[style*='safe-area-inset-top'] {
+  padding: 46px 0 18px !important;
+  transition: none !important;
 }
 
 /* A phone draws no focus ring and no scroll bar. */

@@ -31,7 +31,7 @@ export function RootLayout() {
   const status = useSessionState((state) => state.status);
   const vault = useSessionState((state) => state.vault);
   const areFontsSettled = useAreFontsSettled();
-  const isSheetOpen = useIsSheetOpen();
+  const isSheetOpen = useIsSheetOpen() && vault !== null;
   const isCovered = useIsCovered() || !areFontsSettled;
   const isReady = areFontsSettled && status !== 'starting';
 
@@ -68,7 +68,8 @@ export function RootLayout() {
             </Stack.Protected>
           </Stack>
         </View>
-        <SheetHost />
+        {/* A handler that was still running at the lock can present a sheet afterwards. */}
+        {vault && <SheetHost />}
         <PositionedToastHost />
       </View>
       <ReminderObserver />

@@ -26,7 +26,7 @@ export function createAppRoot(
 
   // Sheets and toasts can hold decrypted text, and live outside the screens that a lock unmounts.
   session.state.subscribe(({ vault }, previousState) => {
-    if (vault || !previousState.vault) return;
+    if (vault === previousState.vault) return;
     dismissAllSheets();
     hideToast();
   });
