@@ -132,6 +132,15 @@ describe('a password lock', () => {
     expect(Object.keys((await store.getRecord(noteType, NOTE_ID)).body)).toEqual(['ciphertext']);
   });
 
+  test('refuses a save under a key that another lock has replaced', async () => {
+    const { session, vault, locks, key } = await createPasswordLockedNote();
+    const nextLock = await locks.createPasswordLock(NOTE_ID, 'another password');
+    await locks.changeLock({ noteId: NOTE_ID, key }, nextLock);
+    await expect(saveText(session, 'stale')).rejects.toThrow(DecryptionError);
+    session.discardEdits();
+    expect(await readText(vault, nextLock.key)).toContain('new secret');
+  });
+
   test('removal decrypts the body and the versions', async () => {
     const { session, vault, notes } = await createPasswordLockedNote();
     await session.changeLock(NO_LOCK);

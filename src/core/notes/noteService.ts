@@ -42,13 +42,14 @@ export class NoteService {
     return { title, content: await decodeBody(this.ports.crypto, access, body) };
   }
 
-  /** Creates the note if no record has `access.noteId`. */
+  /** Creates the note if no record has `access.noteId`. Throws `NoteLockedError` or `DecryptionError` for a wrong key. */
   saveNote(access: NoteAccess, { title, content }: NoteRevision, options: SaveOptions = {}): Promise<void> {
     const { keepsVersion, attachments = [], initialProperties = DEFAULT_NOTE_PROPERTIES } = options;
     return this.vault.store.transact(async (transaction) => {
       const currentTimeMs = this.ports.clock.getCurrentTimeMs();
       const note = await transaction.findRecord(noteType, access.noteId);
-      if (note && note.lock.mode !== 'none' && !access.key) throw new NoteLockedError(note.id);
+      // An import may have replaced the lock, and a body under the previous key could never be opened.
+      if (note) await decodeBody(this.ports.crypto, access, note.body);
       if (note && keepsVersion) this.stageVersion(transaction, note);
       for (const attachment of attachments) transaction.putRecord(attachmentType, attachment);
       transaction.putRecord(noteType, {

@@ -21,6 +21,8 @@ export function SaveIndicator({ saveStatus }: { saveStatus: SaveStatus }) {
         variant="caption"
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.7}
         maxFontSizeMultiplier={1.3}
         style={styles.label}
       >

@@ -125,6 +125,7 @@ export function createEditor(container: HTMLElement, documentJson: string, getPr
       scrollThreshold: CURSOR_MARGIN,
       attributes: {
         role: 'textbox',
+        dir: 'auto',
         'aria-label': labels.body,
         'aria-multiline': 'true',
         autocomplete: 'off',

@@ -18,6 +18,7 @@ export function createStyleSheet(colors: Record<ColorName, string>, fontScale: n
   padding: 0 ${gutter}px ${spacing.xxl}px; }
 .note-editor .tiptap :is(p, h1, h2, h3, h4, h5, h6, ul, ol, blockquote, pre, hr) { margin: 0; }
 .note-editor :is(p, h1, h2, h3, h4, h5, h6) { unicode-bidi: plaintext; }
+.note-editor li p { unicode-bidi: normal; }
 .note-editor .tiptap.ProseMirror > * { margin-bottom: ${blockGap}px; }
 .note-editor :is(strong, h1, h2, h3, h4, h5, h6) { ${boldFont} }
 .note-editor h1 { ${scaleFont(headings[0])} letter-spacing: -0.4px; }
