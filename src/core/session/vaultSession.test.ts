@@ -10,7 +10,7 @@ import { WrongPasswordError } from '../crypto/passwordKeys';
 import { KeyDestroyedError } from '../crypto/secretKey';
 import { entryType } from '../entries/entry';
 import { saveSetting } from '../storage/settings';
-import { autoLockTimeoutSetting, SYSTEM_UI_TIMEOUT_MS } from './autoLock';
+import { autoLockTimeoutSetting, RESUME_GRACE_PERIOD_MS, SYSTEM_UI_TIMEOUT_MS } from './autoLock';
 
 const getStatus = (session) => session.state.getState().status;
 
@@ -139,6 +139,23 @@ describe('auto-lock', () => {
     });
     expect(status).toBe(expectedStatus);
   });
+
+  test.each([
+    [RESUME_GRACE_PERIOD_MS - 1000, 'unlocked'],
+    [RESUME_GRACE_PERIOD_MS, 'locking'],
+  ])(
+    'with a timeout of 0, a return %i ms after system UI closed gives the status %s',
+    async (durationMs, expectedStatus) => {
+      const { ports, session, store } = await createTestVault();
+      await saveSetting(store, autoLockTimeoutSetting, 0);
+      await session.autoLock.runWithSystemUi(async () => {
+        ports.lifecycle.emitState('background');
+        ports.clock.advanceTime(120_000);
+      });
+      spendTimeInBackground(ports, durationMs);
+      expect(getStatus(session)).toBe(expectedStatus);
+    },
+  );
 
   test('applies when the user left during key derivation', async () => {
     const { ports, session } = await createTestVault();

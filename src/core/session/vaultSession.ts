@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { SerialQueue } from '../async/serialQueue';
+import { setTimeSlicingEnabled } from '../async/timeSlicing';
 import { AttachmentFiles } from '../attachments/attachmentFiles';
 import { SecretKey, type VaultKey } from '../crypto/secretKey';
 import { BUILT_IN_CATEGORIES, categoryType } from '../entries/category';
@@ -11,14 +12,12 @@ import { UnsupportedFormatError } from '../storage/errors';
 import { runMigrations } from '../storage/migrations';
 import { getSetting } from '../storage/settings';
 import { TrashService } from '../trash/trashService';
-import { AutoLock, autoLockTimeoutSetting } from './autoLock';
+import { AutoLock, autoLockTimeoutSetting, RESUME_GRACE_PERIOD_MS } from './autoLock';
 import { Credentials } from './credentials';
 import { PasswordReminder } from './passwordReminder';
 import { PasswordThrottle } from './passwordThrottle';
 import { type SessionGuards, UnlockedVault } from './unlockedVault';
 import { VaultMeta } from './vaultMeta';
-
-const RESUME_GRACE_PERIOD_MS = 2000;
 
 /** During `locking`, screens stay mounted behind a cover while they save pending edits. */
 export type SessionStatus =
@@ -165,8 +164,7 @@ export class VaultSession implements SessionGuards {
 
   private publishVault(vault: UnlockedVault, unlockMethod: UnlockMethod): void {
     this.state.setState({ status: 'unlocked', vault, unlockMethod });
-    // The user may have left the app during key derivation. Android also reports its biometric prompt
-    // as `background` until just after the result, so an immediate lock gets a short grace period.
+    // The user may have left the app during key derivation, or the biometric prompt has only just closed.
     if (this.state.getState().lifecycleState === 'background') {
       this.autoLock.startCountdown(
         Math.max(getSetting(vault.store, autoLockTimeoutSetting), RESUME_GRACE_PERIOD_MS),
@@ -185,6 +183,7 @@ export class VaultSession implements SessionGuards {
 
   private handleLifecycleChange(lifecycleState: LifecycleState): void {
     const { status, vault } = this.state.getState();
+    setTimeSlicingEnabled(lifecycleState !== 'background');
     // An overdue lock begins before the state change below removes the cover.
     if (lifecycleState === 'active') this.autoLock.stopCountdown();
     else void vault?.flushPendingEdits();
