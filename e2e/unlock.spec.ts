@@ -9,6 +9,22 @@ async function failFiveTimes(app) {
   await expect(app.getText('Too many attempts')).toBeVisible();
 }
 
+test('acceptance check 1: a 10-character password opens Home with every tab empty', async ({ app }) => {
+  await app.createVault('0123456789');
+  const emptyTitleByTab = {
+    Notes: 'No notes yet',
+    Passwords: 'No passwords yet',
+    Authenticator: 'No codes yet',
+    Tasks: 'No tasks yet',
+  };
+  for (const [tabName, emptyTitle] of Object.entries(emptyTitleByTab)) {
+    await app.openTab(tabName);
+    await expect(app.getText(emptyTitle)).toBeVisible();
+  }
+  await app.openTab('Settings');
+  await expect(app.getControl('Change master password')).toBeVisible();
+});
+
 test('acceptance check 2: five wrong passwords disable the form for 30 seconds', async ({ app, page }) => {
   await page.clock.install();
   await app.createVault();

@@ -1,6 +1,7 @@
 // Bundles the phone entry point for Android and iOS, and fails if a bundle contains development code.
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
@@ -12,6 +13,9 @@ rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
 // The Hermes compiler is published for x86-64 Linux only; where it runs, it also proves that Hermes accepts the syntax.
 const bytecodeArguments = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+// Metro's machine-wide cache stores the absolute path of a DOM component, so another checkout would break it.
+const cacheDirectory = mkdtempSync(path.join(tmpdir(), 'secure-notes-metro-'));
+process.on('exit', () => rmSync(cacheDirectory, { recursive: true, force: true }));
 execFileSync(
   'npx',
   [
@@ -25,7 +29,7 @@ execFileSync(
   ],
   {
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, TMPDIR: cacheDirectory, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   },
 );
 
