@@ -6,7 +6,7 @@ import { MASTER_PASSWORD, startTestSession } from '../testVault';
 
 // A `disk` is a Map that holds the database file, the other files and the keystore of one phone.
 
-const START_TIME_MS = Date.UTC(2027, 0, 10);
+export const START_TIME_MS = Date.UTC(2027, 0, 10);
 const derivedKeysByInput = new Map();
 
 function createDiskStorage(disk) {

@@ -1,3 +1,4 @@
+import { GRANTED_DIRECTORY_URI } from '../../dev/standIns/documents';
 import { attachmentType } from '../../src/core/attachments/attachment';
 import { entryType } from '../../src/core/entries/entry';
 import { folderType } from '../../src/core/notes/folder';
@@ -59,5 +60,6 @@ export async function findStrayFiles({ ports, vault }) {
   const referencedUris = attachments.map(({ fileName }) =>
     ports.fileSystem.getFileUri('attachments', fileName),
   );
-  return (await ports.fileSystem.listUris()).filter((uri) => !referencedUris.includes(uri));
+  const uris = await ports.fileSystem.listUris();
+  return uris.filter((uri) => !referencedUris.includes(uri) && !uri.startsWith(GRANTED_DIRECTORY_URI));
 }
