@@ -89,7 +89,7 @@ export function findReuse(
 }
 
 function compareEntries(first: EntrySummary, second: EntrySummary): number {
-  return compareText(first.sortKey, second.sortKey);
+  return compareText(first.searchText, second.searchText);
 }
 
 /** The cards and documents that have expired or soon will, earliest first. */

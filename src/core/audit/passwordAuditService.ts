@@ -9,7 +9,7 @@ import { estimateStrength, type StrengthScore } from '../passwords/strength';
 import type { Ports } from '../ports';
 import type { Bytes } from '../ports/crypto';
 import type { UnlockedVault } from '../session/unlockedVault';
-import { DamagedRecordError, VaultLockedError } from '../storage/errors';
+import { ignoreDamage, VaultLockedError } from '../storage/errors';
 import { type AuditReport, createAuditReport, findReuse, type Reuse } from './auditReport';
 import { digestKeyType, type EntryAudit, entryAuditType, isAuditCurrent } from './entryAudit';
 import { getExpiryDate } from './expiry';
@@ -31,11 +31,6 @@ export interface PasswordVerdict {
   reuse: Reuse | null;
   /** False while other logins await their audit, so a null `reuse` is not yet certain. */
   isReuseKnown: boolean;
-}
-
-function replaceDamageWithNull(error: unknown): null {
-  if (error instanceof DamagedRecordError) return null;
-  throw error;
 }
 
 /** Keeps one stored audit per entry, and the report that sums them up. */
@@ -145,7 +140,7 @@ export class PasswordAuditService {
     { id, updatedAt }: EntrySummary,
     scoresByDigest: Map<string, StrengthScore>,
   ): Promise<EntryAudit> {
-    const entry = await this.vault.store.findRecord(entryType, id).catch(replaceDamageWithNull);
+    const entry = await this.vault.store.findRecord(entryType, id).catch(ignoreDamage);
     const audit = {
       id,
       entryUpdatedAt: updatedAt,
@@ -180,7 +175,7 @@ export class PasswordAuditService {
     const { crypto } = this.ports;
     await this.loadIndexes();
     const key = await store.transact(async (transaction) => {
-      const record = await transaction.findRecord(digestKeyType, DIGEST_KEY_ID).catch(replaceDamageWithNull);
+      const record = await transaction.findRecord(digestKeyType, DIGEST_KEY_ID).catch(ignoreDamage);
       if (record) return record.key;
       // Digests under a lost key cannot be compared with new ones.
       for (const { id } of store.getSummaries(entryAuditType)) transaction.deleteRecord(entryAuditType, id);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createSearchText, normalizeText } from '../search/searchText';
+import { createSearchText } from '../search/searchText';
 import { idSchema, type RecordType, timestampSchema, trashableEntityFields } from '../storage/recordType';
 import { getLastCardDigits } from './cardNumber';
 import { getHostname } from './website';
@@ -76,7 +76,7 @@ export interface EntrySummary {
   subtitle: string;
   categoryId: string | null;
   isFavorite: boolean;
-  sortKey: string;
+  /** Starts with the title and continues with the subtitle, so it is also the sort key. */
   searchText: string;
   updatedAt: number;
   deletedAt: number | null;
@@ -133,7 +133,7 @@ function getSubtitle(entry: Entry): string {
 export const entryType: RecordType<Entry, EntrySummary> = {
   name: 'entry',
   schema: entrySchema,
-  summaryVersion: 2,
+  summaryVersion: 3,
   summarize(entry) {
     const { id, type, title, categoryId, isFavorite, updatedAt, deletedAt } = entry;
     const subtitle = getSubtitle(entry);
@@ -145,7 +145,6 @@ export const entryType: RecordType<Entry, EntrySummary> = {
       subtitle,
       categoryId,
       isFavorite,
-      sortKey: normalizeText(title),
       searchText: createSearchText([title, subtitle, hostname]),
       updatedAt,
       deletedAt,

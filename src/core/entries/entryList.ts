@@ -1,5 +1,6 @@
-import { compareText, filterByTerms, parseSearchTerms } from '../search/searchText';
+import { filterByTerms, parseSearchTerms } from '../search/searchText';
 import type { UnlockedVault } from '../session/unlockedVault';
+import { updateSortedList } from '../storage/sortedList';
 import { sortBySortOrder } from '../storage/sortOrder';
 import { type Category, categoryType } from './category';
 import { type EntrySummary, entryType } from './entry';
@@ -18,12 +19,13 @@ interface EntryListInput {
   categories?: readonly Category[];
 }
 
-/** `searchText` starts with the title and continues with the subtitle, which orders equal titles. */
-function sortEntries(entries: EntrySummary[]): EntrySummary[] {
-  return entries.sort((first, second) => compareText(first.searchText, second.searchText));
+/** Compares inline: without a JIT, a call to `compareText` nearly doubles the time of the sort. */
+function compareEntries(first: EntrySummary, second: EntrySummary): number {
+  if (first.searchText < second.searchText) return -1;
+  return first.searchText === second.searchText ? 0 : 1;
 }
 
-function groupEntries(entries: readonly EntrySummary[], categories: readonly Category[]) {
+function groupEntries(sortedEntries: readonly EntrySummary[], categories: readonly Category[]) {
   const categorySections = sortBySortOrder(categories).map((category) => ({
     kind: 'category' as const,
     category,
@@ -34,18 +36,25 @@ function groupEntries(entries: readonly EntrySummary[], categories: readonly Cat
   );
   const uncategorized: EntrySummary[] = [];
   const favorites: EntrySummary[] = [];
-  for (const entry of sortEntries(entries.filter(({ deletedAt }) => deletedAt === null))) {
+  for (const entry of sortedEntries) {
+    if (entry.deletedAt !== null) continue;
     // An entry whose category no longer exists must stay visible.
     (itemsByCategoryId.get(entry.categoryId) ?? uncategorized).push(entry);
     if (entry.isFavorite) favorites.push(entry);
   }
   const sections: EntrySection[] = [...categorySections, { kind: 'uncategorized', items: uncategorized }];
-  return { entries, categories, favorites, sections };
+  return { favorites, sections };
 }
 
-/** The Passwords list. It reads summaries only, and sorts once for each change to the entries or categories. */
+interface EntryGroups extends ReturnType<typeof groupEntries> {
+  entries: readonly EntrySummary[];
+  categories: readonly Category[];
+  sortedEntries: readonly EntrySummary[];
+}
+
+/** The Passwords list. It reads summaries only, and groups once for each change to the entries or categories. */
 export class EntryList {
-  private groups: ReturnType<typeof groupEntries> | null = null;
+  private groups: EntryGroups | null = null;
   private lastSearch: { terms: readonly string[]; sections: EntrySection[] } | null = null;
 
   constructor(private readonly vault: UnlockedVault) {
@@ -80,7 +89,8 @@ export class EntryList {
 
   private getGroups(entries: readonly EntrySummary[], categories: readonly Category[]) {
     if (this.groups?.entries !== entries || this.groups.categories !== categories) {
-      this.groups = groupEntries(entries, categories);
+      const sortedEntries = updateSortedList(this.groups?.sortedEntries ?? [], entries, compareEntries);
+      this.groups = { entries, categories, sortedEntries, ...groupEntries(sortedEntries, categories) };
       this.lastSearch = null;
     }
     return this.groups;
