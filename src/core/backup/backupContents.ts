@@ -3,7 +3,7 @@ import { attachmentType } from '../attachments/attachment';
 import { noteType, noteVersionType } from '../notes/note';
 import { ENTITY_TYPES } from '../storage/entityTypes';
 import { RECORD_BATCH_SIZE } from '../storage/recordTable';
-import type { Identified, RecordType } from '../storage/recordType';
+import { type Identified, parseRecord, type RecordType } from '../storage/recordType';
 import { getEncryptedFileSize } from './attachmentIntegrity';
 import { type BackupPorts, type ReadOptions, type UnlockedBackup, withFrameReader } from './backupFile';
 import { DISCARDING_SINK } from './byteStreams';
@@ -19,12 +19,10 @@ export interface BackupContents {
   omittedItems: NamedItem[];
 }
 
-function parseRecord(type: RecordType, value: unknown): Identified {
-  try {
-    return type.schema.parse(value);
-  } catch {
-    throw new BackupFileError('damaged', `A ${type.name} record is invalid`);
-  }
+function validateRecord(type: RecordType, value: unknown): Identified {
+  const record = parseRecord(type, value);
+  if (!record) throw new BackupFileError('damaged', `A ${type.name} record is invalid`);
+  return record;
 }
 
 async function addRecords(records: RecordSet, typeName: string, values: unknown[], yieldIfDue: YieldIfDue) {
@@ -33,7 +31,7 @@ async function addRecords(records: RecordSet, typeName: string, values: unknown[
   const recordsById = records.getRecords(type);
   for (const chunk of splitIntoChunks(values, RECORD_BATCH_SIZE)) {
     for (const value of chunk) {
-      const record = parseRecord(type, value);
+      const record = validateRecord(type, value);
       recordsById.set(record.id, record);
     }
     await yieldIfDue();

@@ -1,7 +1,7 @@
 import { createYielder, splitIntoChunks, type YieldIfDue } from '../async/timeSlicing';
-import { DecryptionError, type VaultKey } from '../crypto/secretKey';
-import type { Bytes } from '../ports/crypto';
-import type { SqlConnection, SqlStatement } from '../ports/database';
+import type { VaultKey } from '../crypto/secretKey';
+import type { SqlConnection, SqlStatement, SqlValue } from '../ports/database';
+import { decryptColumn } from './decryptColumn';
 import { type IndexPage, RecordIndex, RecordIndexEditor } from './recordIndex';
 import type { RecordTable } from './recordTable';
 import type { Identified, RecordType } from './recordType';
@@ -10,7 +10,7 @@ const CONCURRENT_PAGE_COUNT = 4;
 
 interface PageRow {
   page: number;
-  ciphertext: Bytes;
+  ciphertext: SqlValue;
 }
 
 interface SerializedPage {
@@ -69,16 +69,12 @@ export class IndexTable {
   }
 
   private async decryptPage(type: RecordType, row: PageRow): Promise<IndexPage | null> {
-    try {
-      const associatedData = getAssociatedData(type, row.page);
-      const page = (await this.key.decryptJson(row.ciphertext, associatedData)) as SerializedPage;
-      const summaries = new Map<string, Identified>();
-      page.summaries.forEach((summary) => summaries.set(summary.id, summary));
-      return { summaries, damagedIds: new Set(page.damagedIds) };
-    } catch (error) {
-      if (error instanceof DecryptionError) return null;
-      throw error;
-    }
+    const associatedData = getAssociatedData(type, row.page);
+    const page = (await decryptColumn(this.key, row.ciphertext, associatedData)) as SerializedPage | null;
+    if (!page) return null;
+    const summaries = new Map<string, Identified>();
+    page.summaries.forEach((summary) => summaries.set(summary.id, summary));
+    return { summaries, damagedIds: new Set(page.damagedIds) };
   }
 
   private async rebuildIndex(type: RecordType, partialIndex: RecordIndex): Promise<RecordIndex> {

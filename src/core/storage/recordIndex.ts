@@ -32,6 +32,11 @@ export class RecordIndex {
     return this.cachedSummaries;
   }
 
+  /** Whether the record is known, intact or damaged. */
+  hasRecord(id: string): boolean {
+    return this.getSummary(id) !== undefined || this.isDamaged(id);
+  }
+
   isDamaged(id: string): boolean {
     return this.pages.get(getPageNumber(id))?.damagedIds.has(id) ?? false;
   }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { createStandIns } from '../../../dev/standIns';
 import { createLogin, putRecords } from '../../../test/records';
 import { createTestVault, executeSql, restartTestVault } from '../../../test/testVault';
 import { entryType } from '../entries/entry';
@@ -108,6 +109,61 @@ test('reports an indexed record whose row is missing', async () => {
   const { ports } = await createVaultWithTwoLogins();
   await executeSql(ports, "DELETE FROM records WHERE id = 'a'");
   expect((await restartTestVault(ports)).store.getDamagedRecords()).toEqual([{ type: entryType, id: 'a' }]);
+});
+
+async function restartWithChangedId() {
+  const { ports } = await createVaultWithTwoLogins();
+  await executeSql(ports, "UPDATE records SET id = 'c' WHERE id = 'a'");
+  return restartTestVault(ports);
+}
+
+async function scanAllEntries(store) {
+  const batches = [];
+  for await (const batch of store.scanRecords(entryType)) batches.push(batch);
+  return batches;
+}
+
+test('rejects the read of an indexed record whose row has another id', async () => {
+  const { store } = await restartWithChangedId();
+  await expect(store.findRecord(entryType, 'a')).rejects.toThrow(DamagedRecordError);
+});
+
+test('reports an indexed record that a scan does not find', async () => {
+  const { store } = await restartWithChangedId();
+  await scanAllEntries(store);
+  expect(store.getDamagedRecords()).toContainEqual({ type: entryType, id: 'a' });
+});
+
+test('reports no damage for a record that is read while its deletion commits', async () => {
+  const ports = createStandIns();
+  const connection = await ports.database.openDatabase();
+  let afterBatch = async () => undefined;
+  ports.database.openDatabase = async () => ({
+    ...connection,
+    executeBatch: (statements) => connection.executeBatch(statements).then(afterBatch),
+  });
+  const { store } = await createTestVault(ports);
+  await putRecords(store, entryType, [createLogin({ id: 'a' })]);
+
+  let record;
+  afterBatch = async () => (record = await store.findRecord(entryType, 'a'));
+  await store.transact((transaction) => transaction.deleteRecord(entryType, 'a'));
+  expect(record).toBeNull();
+});
+
+test('treats a ciphertext of another SQL type as damage', async () => {
+  const { ports } = await createVaultWithTwoLogins();
+  await executeSql(ports, "UPDATE records SET ciphertext = 'text' WHERE id = 'a'");
+  await executeSql(ports, 'UPDATE index_pages SET ciphertext = 7');
+  const { store } = await restartTestVault(ports);
+  expect(store.getDamagedRecords()).toEqual([{ type: entryType, id: 'a' }]);
+});
+
+test('scans long records in smaller batches', async () => {
+  const { store } = await createTestVault();
+  const notes = 'x'.repeat(100_000);
+  await putRecords(store, entryType, [createLogin({ notes }), createLogin({ notes })]);
+  expect((await scanAllEntries(store)).map((batch) => batch.length)).toEqual([1, 1]);
 });
 
 test('finishes a queued write before a lock', async () => {

@@ -2,11 +2,11 @@ import { SerialQueue } from '../async/serialQueue';
 import { createYielder, splitIntoChunks } from '../async/timeSlicing';
 import type { VaultKey } from '../crypto/secretKey';
 import type { SqlConnection, SqlStatement } from '../ports/database';
-import { DamagedRecordError, InvalidRecordError, VaultLockedError } from './errors';
+import { DamagedRecordError, ignoreDamage, InvalidRecordError, VaultLockedError } from './errors';
 import { IndexTable } from './indexTable';
 import { type RecordIndex, RecordIndexEditor } from './recordIndex';
 import { RECORD_BATCH_SIZE, RecordTable, type StoredRecord } from './recordTable';
-import type { Identified, RecordType } from './recordType';
+import { type Identified, parseRecord, type RecordType } from './recordType';
 import { getRequiredRecord, type RecordReader, Transaction } from './transaction';
 
 export interface DamagedRecord {
@@ -25,9 +25,9 @@ export interface CommitOptions {
 }
 
 function validateRecord(type: RecordType, record: Identified): Identified {
-  const result = type.schema.safeParse(record);
-  if (result.success) return result.data;
-  const fieldPaths = result.error.issues.map((issue) => issue.path.join('.'));
+  const validRecord = parseRecord(type, record);
+  if (validRecord) return validRecord;
+  const fieldPaths = type.schema.safeParse(record).error?.issues.map((issue) => issue.path.join('.')) ?? [];
   throw new InvalidRecordError(type.name, fieldPaths);
 }
 
@@ -38,6 +38,8 @@ export class RecordStore implements RecordReader {
   private readonly indexes = new Map<RecordType, RecordIndex>();
   private readonly listeners = new Set<StoreListener>();
   private readonly writeQueue = new SerialQueue();
+  private startedCommitCount = 0;
+  private finishedCommitCount = 0;
   private isClosed = false;
 
   constructor(
@@ -78,9 +80,12 @@ export class RecordStore implements RecordReader {
     id: string,
   ): Promise<TRecord | null> {
     this.assertOpen();
+    const { finishedCommitCount } = this;
     const stored = await this.records.readRow(type, id);
-    if (!stored) return null;
-    if (stored.record) return stored.record;
+    if (stored?.record) return stored.record;
+    // An indexed record without a row is damaged, unless a commit inserted or deleted it during the read.
+    const overlapsCommit = this.startedCommitCount !== finishedCommitCount;
+    if (!stored && (overlapsCommit || !this.indexes.get(type)?.hasRecord(id))) return null;
     this.markDamaged(type, id);
     throw new DamagedRecordError(type.name, id);
   }
@@ -90,15 +95,26 @@ export class RecordStore implements RecordReader {
     return getRequiredRecord(this, type, id);
   }
 
-  /** Yields every record of `type` in batches, releasing the thread between them. */
+  /** Yields every row of `type` in batches, releasing the thread between them. A missing row counts as damage. */
   async *scanRecords<TRecord extends Identified>(
     type: RecordType<TRecord>,
   ): AsyncGenerator<StoredRecord<TRecord>[]> {
     this.assertOpen();
     const yieldIfDue = createYielder();
+    const scannedIds = new Set<string>();
     for await (const batch of this.records.scanRows(type)) {
-      for (const { id, record } of batch) if (!record) this.markDamaged(type, id);
+      for (const { id, record } of batch) {
+        scannedIds.add(id);
+        if (!record) this.markDamaged(type, id);
+      }
       yield batch;
+      await yieldIfDue();
+    }
+    // A damaged id can hide its own row, or make the scan skip intact ones.
+    for (const { id } of this.indexes.get(type)?.getSummaries() ?? []) {
+      if (scannedIds.has(id)) continue;
+      const record = await this.findRecord(type, id).catch(ignoreDamage);
+      if (record) yield [{ id, record }];
       await yieldIfDue();
     }
   }
@@ -161,7 +177,12 @@ export class RecordStore implements RecordReader {
       nextIndexes.set(type, editor.buildIndex());
     }
 
-    await this.connection.executeBatch(statements);
+    this.startedCommitCount += 1;
+    try {
+      await this.connection.executeBatch(statements);
+    } finally {
+      this.finishedCommitCount += 1;
+    }
     for (const [type, index] of nextIndexes) this.indexes.set(type, index);
     this.notifyListeners(
       new Map(Array.from(changesByType, ([type, changes]) => [type, [...changes.keys()]])),

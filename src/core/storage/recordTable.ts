@@ -1,9 +1,11 @@
-import { DecryptionError, type VaultKey } from '../crypto/secretKey';
-import type { Bytes } from '../ports/crypto';
-import type { SqlConnection, SqlStatement } from '../ports/database';
-import type { Identified, RecordType } from './recordType';
+import type { VaultKey } from '../crypto/secretKey';
+import type { SqlConnection, SqlStatement, SqlValue } from '../ports/database';
+import { decryptColumn } from './decryptColumn';
+import { type Identified, parseRecord, type RecordType } from './recordType';
 
 export const RECORD_BATCH_SIZE = 100;
+/** AES blocks the thread on the phone, so a batch of long notes must hold fewer records. */
+const MAX_BATCH_SIZE_BYTES = 48 * 1024;
 
 /** `record` is null when the row is damaged. */
 export interface StoredRecord<TRecord> {
@@ -11,13 +13,29 @@ export interface StoredRecord<TRecord> {
   record: TRecord | null;
 }
 
+/** Damage can change the SQL type of either column. */
 interface RecordRow {
-  id: string;
-  ciphertext: Bytes;
+  id: SqlValue;
+  ciphertext: SqlValue;
 }
 
 function getAssociatedData(type: RecordType, id: string): string {
   return `records/${type.name}/${id}`;
+}
+
+function* splitRowsBySize(rows: readonly RecordRow[]): Generator<RecordRow[]> {
+  let batch: RecordRow[] = [];
+  let sizeBytes = 0;
+  for (const row of rows) {
+    if (sizeBytes >= MAX_BATCH_SIZE_BYTES) {
+      yield batch;
+      batch = [];
+      sizeBytes = 0;
+    }
+    batch.push(row);
+    if (ArrayBuffer.isView(row.ciphertext)) sizeBytes += row.ciphertext.length;
+  }
+  yield batch;
 }
 
 /** Encrypts and decrypts the rows of the `records` table. */
@@ -43,21 +61,23 @@ export class RecordTable {
     return row ? this.decryptRow(type, row) : null;
   }
 
-  /** Yields every row of `type` in id order, in batches of `RECORD_BATCH_SIZE`. */
+  /** Yields every row of `type` in id order, in batches of at most `RECORD_BATCH_SIZE`. */
   async *scanRows<TRecord extends Identified>(
     type: RecordType<TRecord>,
   ): AsyncGenerator<StoredRecord<TRecord>[]> {
-    let lastId = '';
+    let lastId: SqlValue = '';
     for (;;) {
-      const rows = await this.connection.queryRows<RecordRow>(
+      const rows: RecordRow[] = await this.connection.queryRows(
         'SELECT id, ciphertext FROM records WHERE type = ? AND id > ? ORDER BY id LIMIT ?',
         [type.name, lastId, RECORD_BATCH_SIZE],
       );
       const lastRow = rows.at(-1);
       if (!lastRow) return;
-      yield await Promise.all(rows.map((row) => this.decryptRow(type, row)));
+      for (const batch of splitRowsBySize(rows)) {
+        yield await Promise.all(batch.map((row) => this.decryptRow(type, row)));
+      }
       // A damaged id can sort before its predecessor and would otherwise repeat the batch forever.
-      if (rows.length < RECORD_BATCH_SIZE || lastRow.id === lastId) return;
+      if (rows.length < RECORD_BATCH_SIZE || String(lastRow.id) === String(lastId)) return;
       lastId = lastRow.id;
     }
   }
@@ -74,14 +94,10 @@ export class RecordTable {
 
   private async decryptRow<TRecord extends Identified>(
     type: RecordType<TRecord>,
-    { id, ciphertext }: RecordRow,
+    row: RecordRow,
   ): Promise<StoredRecord<TRecord>> {
-    try {
-      const value = await this.key.decryptJson(ciphertext, getAssociatedData(type, id));
-      return { id, record: type.schema.safeParse(value).data ?? null };
-    } catch (error) {
-      if (error instanceof DecryptionError) return { id, record: null };
-      throw error;
-    }
+    const id = String(row.id);
+    const value = await decryptColumn(this.key, row.ciphertext, getAssociatedData(type, id));
+    return { id, record: parseRecord(type, value) };
   }
 }

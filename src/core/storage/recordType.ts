@@ -18,6 +18,24 @@ export interface RecordType<
   summarize(record: TRecord): TSummary;
 }
 
+const compiledSchemas = new WeakMap<RecordType, z.ZodType<Identified>>();
+
+/** Returns null when `value` is invalid. The schema is compiled on first use, because scans validate every record. */
+export function parseRecord<TRecord extends Identified>(
+  type: RecordType<TRecord>,
+  value: unknown,
+): TRecord | null {
+  const schema = compiledSchemas.get(type) ?? z.compile(type.schema);
+  compiledSchemas.set(type, schema);
+  try {
+    return (schema.safeParse(value).data as TRecord | undefined) ?? null;
+  } catch (error) {
+    // A document can be nested deeply enough to exhaust the stack.
+    if (error instanceof RangeError) return null;
+    throw error;
+  }
+}
+
 export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
 
 /** Unix milliseconds, within the range of `Date`. */
