@@ -19,8 +19,8 @@ class Entry {
     return existingUris.has(this.uri);
   }
 
-  create({ idempotent = false } = {}) {
-    if (this.exists && !idempotent) throw new Error('already exists');
+  create({ idempotent = false, overwrite = false } = {}) {
+    if (this.exists && !idempotent && !overwrite) throw new Error('already exists');
     existingUris.add(this.uri);
   }
 

@@ -4,12 +4,15 @@ import { createFileSystemAdapter } from './fileSystem';
 
 jest.mock('expo-file-system', () => require('../../test/expoFileSystemMock'));
 jest.mock('../../modules/secure-notes', () => ({
-  secureNotesModule: { deleteSystemPickerCopies: jest.fn(), syncFile: jest.fn() },
+  secureNotesModule: { deleteSystemPickerCopies: jest.fn(), syncFile: jest.fn(), copyFile: jest.fn() },
 }));
 
 const fileSystem = createFileSystemAdapter();
 
-beforeEach(() => existingUris.clear());
+beforeEach(() => {
+  existingUris.clear();
+  jest.clearAllMocks();
+});
 
 test('keeps attachments in the vault directory', () => {
   expect(fileSystem.getFileUri('attachments', 'a')).toBe('file:///App%20Data/Documents/vault/attachments/a');
@@ -34,9 +37,9 @@ test('syncs a written file to storage when it is closed', async () => {
 });
 
 test('opens a file read-only for reading', async () => {
-  existingUris.add('content://a');
-  await fileSystem.openReader('content://a');
-  expect(openFile).toHaveBeenLastCalledWith('content://a', 'r');
+  existingUris.add('file:///cache/a');
+  await fileSystem.openReader('file:///cache/a');
+  expect(openFile).toHaveBeenLastCalledWith('file:///cache/a', 'r');
 });
 
 test('rejects reading a missing file', async () => {
@@ -53,4 +56,41 @@ test('clearing the temporary directory deletes every picker copy and keeps expor
   await fileSystem.clearDirectory('temporary');
   expect([...existingUris]).toEqual(['file:///cache/exports']);
   expect(secureNotesModule.deleteSystemPickerCopies).toHaveBeenCalled();
+});
+
+describe('an Android document', () => {
+  const DOCUMENT_URI = 'content://documents/backup';
+  const getOpenedUri = () => openFile.mock.lastCall[0];
+
+  test('is written to a staging file, which is copied to it on close', async () => {
+    await (await fileSystem.openWriter(DOCUMENT_URI)).closeFile();
+    expect(getOpenedUri()).toMatch('file:///cache/exports/');
+    expect(secureNotesModule.copyFile).toHaveBeenCalledWith(getOpenedUri(), DOCUMENT_URI);
+  });
+
+  test('is synced to storage after the copy', async () => {
+    await (await fileSystem.openWriter(DOCUMENT_URI)).closeFile();
+    expect(secureNotesModule.syncFile).toHaveBeenLastCalledWith(DOCUMENT_URI);
+  });
+
+  test('is read from a new copy of its stored content', async () => {
+    await fileSystem.openReader(DOCUMENT_URI);
+    expect(getOpenedUri()).toMatch('file:///cache/exports/');
+    expect(secureNotesModule.copyFile).toHaveBeenCalledWith(DOCUMENT_URI, getOpenedUri());
+  });
+
+  describe.each(['openReader', 'openWriter'])('opened with %s', (methodName) => {
+    const openAndClose = async () => (await fileSystem[methodName](DOCUMENT_URI)).closeFile();
+
+    test('leaves no staging file', async () => {
+      await openAndClose();
+      expect([...existingUris]).toEqual([]);
+    });
+
+    test('rejects and leaves no staging file when the copy fails', async () => {
+      secureNotesModule.copyFile.mockRejectedValueOnce(new Error('no space'));
+      await expect(openAndClose()).rejects.toThrow('no space');
+      expect([...existingUris]).toEqual([]);
+    });
+  });
 });

@@ -1,7 +1,13 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { secureNotesModule } from '../../modules/secure-notes';
-import { type AppDirectory, assertSafeFileName, type FileSystemPort } from '../core/ports/fileSystem';
+import {
+  type AppDirectory,
+  assertSafeFileName,
+  type FileReader,
+  type FileSystemPort,
+  type FileWriter,
+} from '../core/ports/fileSystem';
 import { getVaultDirectory } from './vaultDirectory';
 
 /** Where expo-image-picker, expo-document-picker, expo-image-manipulator and expo-camera write plaintext. */
@@ -13,6 +19,74 @@ function getDirectory(name: AppDirectory): Directory {
 
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
+}
+
+function openLocalReader(uri: string): FileReader {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  return {
+    sizeBytes: handle.size ?? 0,
+    readBytes: async (length) => handle.readBytes(length),
+    closeFile: async () => handle.close(),
+  };
+}
+
+function openLocalWriter(uri: string): FileWriter {
+  const file = new File(uri);
+  if (!file.exists) file.create({ intermediates: true });
+  const handle = file.open(FileMode.Truncate);
+  return {
+    writeBytes: async (bytes) => handle.writeBytes(bytes),
+    async closeFile() {
+      handle.close();
+      await secureNotesModule.syncFile(uri);
+    },
+  };
+}
+
+/**
+ * expo-file-system drops the `ParcelFileDescriptor` behind the handle of an Android document, so the next
+ * garbage collection closes it. Documents are therefore read and written through a local staging file.
+ */
+function isDocumentUri(uri: string): boolean {
+  return uri.startsWith('content://');
+}
+
+let stagingFileCount = 0;
+
+function createStagingFile(): File {
+  stagingFileCount += 1;
+  const file = new File(getDirectory('exports'), `staging-${stagingFileCount}`);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
+async function openDocumentReader(uri: string): Promise<FileReader> {
+  const stagingFile = createStagingFile();
+  try {
+    await secureNotesModule.copyFile(uri, stagingFile.uri);
+    const reader = openLocalReader(stagingFile.uri);
+    return { ...reader, closeFile: () => reader.closeFile().finally(() => deleteIfPresent(stagingFile)) };
+  } catch (error) {
+    deleteIfPresent(stagingFile);
+    throw error;
+  }
+}
+
+function openDocumentWriter(uri: string): FileWriter {
+  const stagingFile = createStagingFile();
+  const writer = openLocalWriter(stagingFile.uri);
+  return {
+    ...writer,
+    async closeFile() {
+      try {
+        await writer.closeFile();
+        await secureNotesModule.copyFile(stagingFile.uri, uri);
+        await secureNotesModule.syncFile(uri);
+      } finally {
+        deleteIfPresent(stagingFile);
+      }
+    },
+  };
 }
 
 export function createFileSystemAdapter(): FileSystemPort {
@@ -27,28 +101,8 @@ export function createFileSystemAdapter(): FileSystemPort {
       return directory.exists ? directory.list().map((entry) => entry.name) : [];
     },
 
-    async openReader(uri) {
-      const handle = new File(uri).open(FileMode.ReadOnly);
-      return {
-        sizeBytes: handle.size ?? 0,
-        readBytes: async (length) => handle.readBytes(length),
-        closeFile: async () => handle.close(),
-      };
-    },
-
-    async openWriter(uri) {
-      const file = new File(uri);
-      if (!file.exists) file.create({ intermediates: true });
-      const handle = file.open(FileMode.Truncate);
-      return {
-        writeBytes: async (bytes) => handle.writeBytes(bytes),
-        async closeFile() {
-          handle.close();
-          await secureNotesModule.syncFile(uri);
-        },
-      };
-    },
-
+    openReader: async (uri) => (isDocumentUri(uri) ? openDocumentReader(uri) : openLocalReader(uri)),
+    openWriter: async (uri) => (isDocumentUri(uri) ? openDocumentWriter(uri) : openLocalWriter(uri)),
     deleteFile: async (uri) => deleteIfPresent(new File(uri)),
 
     async clearDirectory(name) {
