@@ -39,7 +39,14 @@ test('returns a BLOB as a Uint8Array', async () => {
 test('sends all statements in one native batch', async () => {
   const { database, connection } = await openDatabase();
   await connection.executeBatch([{ sql: 'A' }, { sql: 'B', parameters: ['a', 1] }]);
-  expect(database.executeBatch.mock.calls).toEqual([[[['A'], ['B', ['a', 1]]]]]);
+  expect(database.executeBatch.mock.calls).toEqual([
+    [
+      [
+        ['A', [[]]],
+        ['B', [['a', 1]]],
+      ],
+    ],
+  ]);
 });
 
 test('does not send an empty batch', async () => {

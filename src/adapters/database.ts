@@ -30,9 +30,8 @@ export function createDatabaseAdapter(): DatabasePort {
         async executeBatch(statements) {
           // op-sqlite rejects an empty batch.
           if (statements.length === 0) return;
-          await database.executeBatch(
-            statements.map(({ sql, parameters }) => (parameters ? [sql, parameters] : [sql])),
-          );
+          // op-sqlite mistakes a flat list that starts with a BLOB for a list of parameter lists.
+          await database.executeBatch(statements.map(({ sql, parameters = [] }) => [sql, [parameters]]));
         },
         closeDatabase: async () => database.close(),
       };
