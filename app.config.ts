@@ -47,6 +47,8 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so this one sees what the plugins below have added.
     './plugins/withOfflineOnly.js',
+    // Below Android 10, any app can read the clipboard and the system camera needs a storage permission.
+    ['expo-build-properties', { android: { minSdkVersion: 29 } }],
     ['expo-router', { sitemap: false }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     [

@@ -46,6 +46,10 @@ describe('the generated release projects', () => {
     );
   });
 
+  test('require Android 10', () => {
+    expect(readGeneratedFile('android/gradle.properties')).toContain('android.minSdkVersion=29');
+  });
+
   test('turn Android backup off', () => {
     expect(readManifest()).toContain('android:allowBackup="false"');
   });
