@@ -53,6 +53,18 @@ test('deletes no file while a record is damaged', async () => {
   expect(await listFileNames()).toHaveLength(1);
 });
 
+test('deletes no file when the vault locks during the check for damage', async () => {
+  const { session, store, files, encryptFile, listFileNames } = await createContext();
+  await encryptFile();
+  const scanRecords = store.scanRecords.bind(store);
+  store.scanRecords = async function* (type) {
+    yield* scanRecords(type);
+    await session.lockVault();
+  };
+  await files.deleteUnreferencedFiles();
+  expect(await listFileNames()).toHaveLength(1);
+});
+
 test('leaves no partial file when the source exceeds the limit', async () => {
   const { files, listFileNames } = await createContext();
   const endlessSource = { readBytes: async (length) => new Uint8Array(length) };

@@ -107,7 +107,7 @@ export class AttachmentFiles {
 
   /** Does nothing while a lease is held or any record is damaged, since a file may then still be needed. */
   deleteUnreferencedFiles(): Promise<void> {
-    const { store } = this.vault;
+    const { lockSignal, store } = this.vault;
     const { fileSystem } = this.ports;
     return this.cleanupQueue.enqueue(async () => {
       if (this.leaseCount > 0) return;
@@ -119,7 +119,8 @@ export class AttachmentFiles {
       for await (const batch of store.scanRecords(attachmentType)) {
         for (const { record } of batch) if (record) referencedNames.add(record.fileName);
       }
-      if (store.getDamagedRecords().length > 0) return;
+      // A closed store reports no damage, so a lock during the scan defers the cleanup to the next unlock.
+      if (lockSignal.aborted || store.getDamagedRecords().length > 0) return;
       for (const fileName of fileNames) {
         if (!referencedNames.has(fileName)) await fileSystem.deleteFile(this.getUri(fileName));
       }
