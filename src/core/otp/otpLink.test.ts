@@ -130,6 +130,11 @@ test('formatting then parsing returns the same account', () => {
   );
 });
 
+test('formats a lone surrogate as U+FFFD and keeps a whole pair', () => {
+  const account = { ...parseOtpLink(createLink({})), label: '🔑\ud800' };
+  expect(parseOtpLink(formatOtpLink(account)).label).toBe('🔑\ufffd');
+});
+
 test('arbitrary text after the prefix fails only with OtpError', () => {
   fc.assert(
     fc.property(linkText, linkText, (path, secret) => {

@@ -67,11 +67,16 @@ export function parseOtpLink(text: string, options: OtpParseOptions = {}): OtpPa
   );
 }
 
+/** `encodeURIComponent` throws on a lone surrogate, which an import or a truncated name can hold. */
+function encodeName(name: string): string {
+  return encodeURIComponent(name.replace(/[\ud800-\udfff]/gu, '\ufffd'));
+}
+
 export function formatOtpLink({ issuer, label, secret, algorithm, digits, period }: OtpParameters): string {
-  const encodedIssuer = encodeURIComponent(issuer);
+  const encodedIssuer = encodeName(issuer);
   // Without the separator, a colon inside the label would be read as the end of an issuer.
   const pathPrefix = issuer || label.includes(':') ? `${encodedIssuer}:` : '';
   const issuerParameter = issuer ? `&issuer=${encodedIssuer}` : '';
   const query = `secret=${secret}${issuerParameter}&algorithm=${algorithm}&digits=${digits}&period=${period}`;
-  return `otpauth://totp/${pathPrefix}${encodeURIComponent(label)}?${query}`;
+  return `otpauth://totp/${pathPrefix}${encodeName(label)}?${query}`;
 }
