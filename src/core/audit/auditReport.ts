@@ -47,7 +47,7 @@ export const FINDING_KINDS = ['reused', 'weak', 'expired', 'expiring'] as const;
 
 export function createAuditReport(
   entries: readonly EntrySummary[],
-  findAudit: (entryId: string) => EntryAudit | undefined,
+  auditsById: ReadonlyMap<string, EntryAudit>,
 ): AuditReport {
   const groupsByDigest = new Map<string, PasswordGroup>();
   const datedEntries: DatedEntry[] = [];
@@ -55,7 +55,7 @@ export function createAuditReport(
 
   for (const entry of entries) {
     if (entry.deletedAt !== null) continue;
-    const audit = findAudit(entry.id);
+    const audit = auditsById.get(entry.id);
     if (!isAuditCurrent(audit, entry)) {
       counts.pendingCount += 1;
       continue;

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { SerialQueue } from '../async/serialQueue';
-import { createYielder, splitIntoChunks } from '../async/timeSlicing';
+import { createYielder, splitIntoChunks, type YieldIfDue } from '../async/timeSlicing';
 import { encodeUtf8 } from '../crypto/bytes';
 import { KEY_LENGTH } from '../crypto/secretKey';
 import { type EntrySummary, entryType } from '../entries/entry';
@@ -57,11 +57,14 @@ export class PasswordAuditService {
 
   /** Audits `changedIds` and every entry whose audit is missing or stale. Never rejects: see `state`. */
   async auditEntries(changedIds: readonly string[] = []): Promise<void> {
+    const yieldIfDue = createYielder(this.vault.lockSignal);
     try {
       // Both calls join the write queue at once, so a lock that follows cannot drop the invalidation.
       await Promise.all([this.loadIndexes(), this.invalidateAudits(changedIds)]);
+      await yieldIfDue();
       this.publishReport();
-      await this.auditQueue.enqueue(() => this.auditPendingEntries());
+      await yieldIfDue();
+      await this.auditQueue.enqueue(() => this.auditPendingEntries(yieldIfDue));
       this.state.setState({ hasFailed: false });
     } catch {
       this.state.setState({ hasFailed: !this.vault.lockSignal.aborted });
@@ -88,25 +91,24 @@ export class PasswordAuditService {
   private invalidateAudits(entryIds: readonly string[]): Promise<void> {
     const { store } = this.vault;
     return store.transact((transaction) => {
-      for (const id of entryIds) {
-        const audit = store.getSummary(entryAuditType, id);
-        if (audit) transaction.putRecord(entryAuditType, { ...audit, entryUpdatedAt: null });
-      }
-      for (const { id } of store.getSummaries(entryAuditType)) {
-        if (!store.getSummary(entryType, id)) transaction.deleteRecord(entryAuditType, id);
+      const changedIds = new Set(entryIds);
+      const storedIds = new Set(store.getSummaries(entryType).map(({ id }) => id));
+      for (const audit of store.getSummaries(entryAuditType)) {
+        if (!storedIds.has(audit.id)) transaction.deleteRecord(entryAuditType, audit.id);
+        else if (changedIds.has(audit.id))
+          transaction.putRecord(entryAuditType, { ...audit, entryUpdatedAt: null });
       }
     });
   }
 
-  private async auditPendingEntries(): Promise<void> {
-    const { store, lockSignal } = this.vault;
+  private async auditPendingEntries(yieldIfDue: YieldIfDue): Promise<void> {
+    const { store } = this.vault;
     if (store.getSummaries(entryType).length === 0) return;
     // Loading the key comes first because replacing a lost key discards every audit.
     await this.loadDigestKey();
     const pendingEntries = this.getPendingEntries();
     if (pendingEntries.length === 0) return;
     const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(pendingEntries.length / MAX_BATCH_COUNT));
-    const yieldIfDue = createYielder(lockSignal);
     const scoresByDigest = new Map<string, StrengthScore>();
     for (const { password } of store.getSummaries(entryAuditType)) {
       if (password) scoresByDigest.set(password.digest, password.score);
@@ -128,12 +130,18 @@ export class PasswordAuditService {
     }
   }
 
+  /** For loops over every entry, in which `store.getSummary` would hash each id. */
+  private getAuditsById(): Map<string, EntryAudit> {
+    const auditsById = new Map<string, EntryAudit>();
+    for (const audit of this.vault.store.getSummaries(entryAuditType)) auditsById.set(audit.id, audit);
+    return auditsById;
+  }
+
   private getPendingEntries(): EntrySummary[] {
-    const { store } = this.vault;
-    return store
+    const auditsById = this.getAuditsById();
+    return this.vault.store
       .getSummaries(entryType)
-      .filter((entry) => entry.deletedAt === null)
-      .filter((entry) => !isAuditCurrent(store.getSummary(entryAuditType, entry.id), entry));
+      .filter((entry) => entry.deletedAt === null && !isAuditCurrent(auditsById.get(entry.id), entry));
   }
 
   private async auditEntry(
@@ -187,10 +195,7 @@ export class PasswordAuditService {
   }
 
   private publishReport(): void {
-    const { store } = this.vault;
-    const report = createAuditReport(store.getSummaries(entryType), (id) =>
-      store.getSummary(entryAuditType, id),
-    );
+    const report = createAuditReport(this.vault.store.getSummaries(entryType), this.getAuditsById());
     this.state.setState({ report });
   }
 }

@@ -73,11 +73,13 @@ export class NoteSearch {
 
   /** Keeps the notes in which every term occurs, in their original order. */
   filterNotes(notes: readonly NoteSummary[], terms: readonly string[]): readonly NoteSummary[] {
-    if (terms.length === 0) return notes;
-    return notes.filter((note) => {
-      const body = this.getBody(note);
-      return terms.every((term) => note.searchText.includes(term) || body?.searchText.includes(term));
-    });
+    return terms.reduce(
+      (matches, term) =>
+        matches.filter(
+          (note) => note.searchText.includes(term) || this.getBody(note)?.searchText.includes(term),
+        ),
+      notes,
+    );
   }
 
   /** Returns the text around the first match in the body, otherwise the snippet. Empty for a locked note. */
