@@ -3,15 +3,17 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { populateSampleVault, SAMPLE_PASSWORD } from '../sampleVault';
+import { populateLargeVault } from '../sampleVault/largeVault';
 import type { PreviewProps } from './previewProps';
 
 export function VaultControls({ session, standIns }: PreviewProps) {
   const status = useStore(session.state, (state) => state.status);
   const [isLoading, setIsLoading] = useState(false);
+  const canLoad = status === 'setup' && !isLoading;
 
-  async function loadSampleVault() {
+  async function loadVault(populateVault: typeof populateSampleVault) {
     setIsLoading(true);
-    await session.createVault(SAMPLE_PASSWORD, (vault) => populateSampleVault(vault, standIns));
+    await session.createVault(SAMPLE_PASSWORD, (vault) => populateVault(vault, standIns));
     setIsLoading(false);
   }
 
@@ -23,8 +25,11 @@ export function VaultControls({ session, standIns }: PreviewProps) {
   return (
     <fieldset>
       <legend>Vault</legend>
-      <button disabled={status !== 'setup' || isLoading} onClick={() => void loadSampleVault()}>
+      <button disabled={!canLoad} onClick={() => void loadVault(populateSampleVault)}>
         Load sample vault
+      </button>
+      <button disabled={!canLoad} onClick={() => void loadVault(populateLargeVault)}>
+        Load large vault
       </button>
       <button onClick={() => void eraseDevice()}>Erase preview data</button>
       <output>Sample password: {SAMPLE_PASSWORD}</output>
