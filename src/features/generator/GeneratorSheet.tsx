@@ -1,7 +1,8 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type GeneratedSecret, rateEntropy } from '../../core/generator/options';
 import { Button } from '../../ui/Button';
@@ -15,26 +16,32 @@ import { StrengthBar } from '../../ui/StrengthBar';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { STRENGTH_LEVELS } from '../unlock/StrengthMeter';
 import { PassphraseOptionCard, PasswordOptionCard } from './GeneratorOptionCards';
 import { useGenerator } from './useGenerator';
 import { useGeneratorHistory } from './useGeneratorHistory';
 
-/** Longer secrets use the smaller size, so that the card keeps its height while the slider moves. */
-const MAX_LARGE_SECRET_LENGTH = 24;
+const LARGE_FONT_SIZE = 20;
+/** The advance of one character of the monospaced font, as a fraction of the font size. */
+const CHARACTER_WIDTH_EM = 0.6;
 
 function SecretPreview({ secret }: { secret: GeneratedSecret }) {
   const { t } = useTranslation();
   const { labelKey, filledCount, color } = STRENGTH_LEVELS[rateEntropy(secret.entropyBits)];
   const count = Math.floor(secret.entropyBits);
+  const { fontScale } = useWindowDimensions();
+  const [lineWidth, setLineWidth] = useState(Infinity);
+  // A secret that would wrap uses the smaller size, so that the card keeps its height while the slider moves.
+  const isLarge = secret.value.length * CHARACTER_WIDTH_EM * LARGE_FONT_SIZE * fontScale <= lineWidth;
   return (
     <>
-      <View style={styles.secret}>
+      <View onLayout={({ nativeEvent }) => setLineWidth(nativeEvent.layout.width)} style={styles.secret}>
         <SecretText
           testID="generated-secret"
           value={secret.value}
           isCentered
-          style={secret.value.length <= MAX_LARGE_SECRET_LENGTH && styles.largeSecret}
+          style={isLarge && styles.largeSecret}
         />
       </View>
       <StrengthBar
@@ -43,6 +50,17 @@ function SecretPreview({ secret }: { secret: GeneratedSecret }) {
         label={t('passwords.generator.strength', { strength: t(labelKey), count })}
       />
     </>
+  );
+}
+
+function NoCharacterSetMessage() {
+  const { t } = useTranslation();
+  const message = t('passwords.generator.noCharacterSet');
+  useAnnouncement(message);
+  return (
+    <Text role="alert" color="textMuted" isCentered>
+      {message}
+    </Text>
   );
 }
 
@@ -106,11 +124,7 @@ function GeneratorSheet({ onUse }: { onUse?: (password: string) => void }) {
       <Card style={styles.result}>
         {secret && <SecretPreview secret={secret} />}
         {!secret && !isPassword && <ActivityIndicator color={colors.accent} />}
-        {!secret && isPassword && (
-          <Text role="alert" color="textMuted" isCentered>
-            {t('passwords.generator.noCharacterSet')}
-          </Text>
-        )}
+        {!secret && isPassword && <NoCharacterSetMessage />}
       </Card>
       <OptionCard options={options} onChange={changeOptions} />
     </SheetContent>
@@ -130,7 +144,7 @@ export function requestGeneratedPassword(): Promise<string | undefined> {
 const styles = StyleSheet.create({
   result: { minHeight: 100, justifyContent: 'center', gap: spacing.sm, padding: spacing.md },
   secret: { minHeight: 48, justifyContent: 'center' },
-  largeSecret: { fontSize: 20, lineHeight: 28 },
+  largeSecret: { fontSize: LARGE_FONT_SIZE, lineHeight: 28 },
   buttons: { flexDirection: 'row', gap: spacing.md },
   button: { flex: 1 },
 });

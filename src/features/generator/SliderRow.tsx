@@ -32,9 +32,12 @@ export function SliderRow({ label, value, range, onChange }: SliderRowProps) {
 
   return (
     <View style={styles.row}>
-      <Text aria-hidden>{label}</Text>
+      <Text aria-hidden style={styles.label}>
+        {label}
+      </Text>
       <Slider
-        aria-label={label}
+        // Only React Native's own components translate `aria-label`.
+        accessibilityLabel={label}
         minimumValue={range.min}
         maximumValue={range.max}
         step={1}
@@ -72,6 +75,7 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingEnd: spacing.xs,
   },
+  label: { maxWidth: '40%' },
   slider: { flex: 1, height: MIN_TOUCH_SIZE, marginStart: spacing.md },
   input: {
     width: MIN_TOUCH_SIZE,

@@ -5,6 +5,7 @@ import { showSecretHistory } from '../passwords/SecretHistorySheet';
 import { useAction } from '../shell/useAction';
 import { useCopySecret } from '../shell/useCopySecret';
 import { useService } from '../shell/vaultHooks';
+import { showEmptyHistory } from './EmptyHistorySheet';
 
 export function useGeneratorHistory() {
   const { t } = useTranslation();
@@ -19,9 +20,11 @@ export function useGeneratorHistory() {
 
   const [showHistory] = useAction(async () => {
     const secrets = await history.listSecrets();
+    const message = t('passwords.generatorHistory.message', { limit: MAX_COPIED_SECRET_COUNT });
+    if (secrets.length === 0) return showEmptyHistory(message);
     showSecretHistory({
       textKey: 'generatorHistory',
-      message: t('passwords.generatorHistory.message', { limit: MAX_COPIED_SECRET_COUNT }),
+      message,
       items: secrets.map(({ value, copiedAt }) => ({ value, timeMs: copiedAt })),
       clearItems: () => history.clearSecrets(),
     });

@@ -45,11 +45,7 @@ function SecretHistorySheet({
     <SheetContent
       title={t(`passwords.${textKey}.title`)}
       message={message}
-      footer={
-        items.length > 0 && (
-          <Button variant="neutral" label={t('passwords.history.clear')} onPress={clearHistory} />
-        )
-      }
+      footer={<Button variant="neutral" label={t('passwords.history.clear')} onPress={clearHistory} />}
     >
       <Card dividerInset="text">
         {items.map(({ value, timeMs }, index) => (

@@ -22,7 +22,7 @@ export function CardFace({ card }: { card: Card }) {
   const mark = findBrandMark(card.brand);
   return (
     <View style={styles.face}>
-      <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <RadialGradient id={gradientId} cx="100%" cy="0%" r="130%">
             {GRADIENT_COLORS.map((color, index) => (

@@ -5,7 +5,7 @@ import type { EntryFormIssue, EntryFormValues } from '../../../core/entries/entr
 import { FormTextField } from '../../../ui/FormTextField';
 import type { TextFieldProps } from '../../../ui/TextField';
 
-export type TextFieldName = FieldPathByValue<EntryFormValues, string>;
+type TextFieldName = FieldPathByValue<EntryFormValues, string>;
 
 interface EntryTextFieldProps extends Omit<TextFieldProps, 'ref'> {
   name: TextFieldName;
