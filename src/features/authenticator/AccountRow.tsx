@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { OtpAccountSummary } from '../../core/otp/otpAccount';
 import { IconButton } from '../../ui/IconButton';
 import { AccountItemRow } from './AccountItemRow';
+import { formatAccountName } from './accountText';
 import { useCopyCode } from './useCopyCode';
 
 interface AccountRowProps {
@@ -23,7 +24,12 @@ export function AccountRow({ account, renderText }: AccountRowProps) {
       renderText={renderText}
       onPress={handleCopy}
       action={
-        <IconButton variant="plain" icon={Copy} label={t('authenticator.copyCode')} onPress={handleCopy} />
+        <IconButton
+          variant="plain"
+          icon={Copy}
+          label={`${t('authenticator.copyCode')}, ${formatAccountName(account)}`}
+          onPress={handleCopy}
+        />
       }
     />
   );

@@ -9,7 +9,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -51,6 +51,10 @@ const AccountCard = memo(function AccountCard({ account }: { account: OtpAccount
   );
 });
 
+function renderAccount({ item }: { item: OtpAccountSummary }) {
+  return <AccountCard account={item} />;
+}
+
 function NoAccounts() {
   const { t } = useTranslation();
   return (
@@ -69,7 +73,11 @@ function NoAccounts() {
 function AccountList({ accounts }: { accounts: readonly OtpAccountSummary[] }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => filterByTerms(accounts, parseSearchTerms(query)), [accounts, query]);
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(
+    () => filterByTerms(accounts, parseSearchTerms(deferredQuery)),
+    [accounts, deferredQuery],
+  );
   return (
     <>
       <View style={styles.search}>
@@ -80,9 +88,9 @@ function AccountList({ accounts }: { accounts: readonly OtpAccountSummary[] }) {
       ) : (
         <FlashList
           data={matches}
-          renderItem={({ item }) => <AccountCard account={item} />}
+          renderItem={renderAccount}
           keyExtractor={({ id }) => id}
-          ListHeaderComponent={<WidenSearchRow query={query} />}
+          ListHeaderComponent={<WidenSearchRow query={deferredQuery} />}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

@@ -1,23 +1,21 @@
-import Check from 'lucide-react-native/icons/check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { otpAccountType } from '../../core/otp/otpAccount';
+import { type OtpAccountSummary, otpAccountType } from '../../core/otp/otpAccount';
 import { filterByTerms, parseSearchTerms } from '../../core/search/searchText';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/Row';
+import { RadioRow, Row } from '../../ui/Row';
 import { SearchField } from '../../ui/SearchField';
 import { SectionedList } from '../../ui/SectionedList';
 import { SheetContent } from '../../ui/SheetContent';
 import { presentSheet } from '../../ui/sheetStore';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { BrandTile } from '../brands/BrandTile';
 import { useAction } from '../shell/useAction';
 import { useSummary } from '../shell/vaultHooks';
-import { AccountItemRow } from './AccountItemRow';
 import { getAccountText } from './accountText';
 import { useActiveAccounts } from './useActiveAccounts';
 import { useCodesGate } from './useCodesGate';
@@ -42,6 +40,19 @@ function AccountPickerSheet({ accountId, onChange }: LinkedAccountRowProps) {
     />
   );
 
+  function renderAccount(account: OtpAccountSummary) {
+    const text = getAccountText(account);
+    return (
+      <RadioRow
+        leading={<BrandTile title={text.title} />}
+        title={text.title}
+        description={text.subtitle}
+        isSelected={account.id === accountId}
+        onPress={() => onChange(account.id)}
+      />
+    );
+  }
+
   if (accounts.length === 0) {
     return <SheetContent title={title} action={unlinkButton} message={t('authenticator.linked.empty')} />;
   }
@@ -56,22 +67,7 @@ function AccountPickerSheet({ accountId, onChange }: LinkedAccountRowProps) {
             {t('common.noResultsTitle')}
           </Text>
         )}
-        <SectionedList
-          sections={[{ key: 'accounts', items }]}
-          renderItem={(account) => (
-            <AccountItemRow
-              account={account}
-              onPress={() => onChange(account.id)}
-              action={
-                account.id === accountId && (
-                  <View style={styles.check}>
-                    <Icon icon={Check} color="accent" />
-                  </View>
-                )
-              }
-            />
-          )}
-        />
+        <SectionedList sections={[{ key: 'accounts', items }]} renderItem={renderAccount} />
       </View>
     </>
   );
@@ -103,5 +99,4 @@ export function LinkedAccountRow({ accountId, onChange }: LinkedAccountRowProps)
 
 const styles = StyleSheet.create({
   list: { height: 400, flexShrink: 100, marginTop: spacing.md },
-  check: { padding: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -22,15 +23,22 @@ import { openTaskForm } from './taskNavigation';
 import { useReminderProblem } from './useReminderProblem';
 import { useSetTaskDone } from './useSetTaskDone';
 
-interface TaskRowProps {
+interface TaskRowContentProps {
   task: TaskSummary;
-  currentTimeMs: number;
+  isOverdue: boolean;
+  todayStartMs: number;
   /** True in a note's own list, which has no day sections and needs no link to the note. */
   isInNote?: boolean;
   onLongPress?: (task: TaskSummary) => void;
 }
 
-export const TaskRow = memo(function TaskRow({ task, currentTimeMs, isInNote, onLongPress }: TaskRowProps) {
+const TaskRowContent = memo(function TaskRowContent({
+  task,
+  isOverdue,
+  todayStartMs,
+  isInNote,
+  onLongPress,
+}: TaskRowContentProps) {
   const { t } = useTranslation();
   const { formatTime, formatRelativeDateTime } = useFormatters();
   const setTaskDone = useSetTaskDone();
@@ -39,14 +47,13 @@ export const TaskRow = memo(function TaskRow({ task, currentTimeMs, isInNote, on
   const note = useSummary(noteType, isInNote ? null : task.noteId);
 
   const isDone = task.completedAt !== null;
-  const isOverdue = isTaskOverdue(task, currentTimeMs);
   const hasReminder = !isDone && task.reminderOffsetMinutes !== null;
   const isRepeating = !isDone && task.repeat !== 'none';
   const hasNote = note?.deletedAt === null;
 
   function getDueText(): string | null {
     if (isDone || task.dueAt === null) return null;
-    const isDayImplied = !isInNote && isSameDay(task.dueAt, currentTimeMs);
+    const isDayImplied = !isInNote && isSameDay(task.dueAt, todayStartMs);
     const date = isDayImplied ? formatTime(task.dueAt) : formatRelativeDateTime(task.dueAt);
     return isOverdue ? t('tasks.overdue', { date }) : date;
   }
@@ -61,15 +68,6 @@ export const TaskRow = memo(function TaskRow({ task, currentTimeMs, isInNote, on
 
   return (
     <View style={styles.row}>
-      {/* A sibling behind the content, because a screen reader cannot reach a button inside a button. */}
-      <Touchable
-        label={label.join(', ')}
-        onPress={() => openTaskForm({ id: task.id })}
-        onLongPress={onLongPress && (() => onLongPress(task))}
-        style={styles.openTarget}
-      >
-        {({ pressed }) => pressed && <View style={styles.pressedOverlay} />}
-      </Touchable>
       <Touchable
         role="checkbox"
         label={task.title}
@@ -78,6 +76,15 @@ export const TaskRow = memo(function TaskRow({ task, currentTimeMs, isInNote, on
         style={styles.checkbox}
       >
         <CheckIndicator isChecked={isDone} isRound />
+      </Touchable>
+      {/* A sibling behind the content, because a screen reader cannot reach a button inside a button. */}
+      <Touchable
+        label={label.join(', ')}
+        onPress={() => openTaskForm({ id: task.id })}
+        onLongPress={onLongPress && (() => onLongPress(task))}
+        style={styles.openTarget}
+      >
+        {({ pressed }) => pressed && <View style={styles.pressedOverlay} />}
       </Touchable>
       <View style={styles.content}>
         <View aria-hidden style={styles.inert}>
@@ -114,6 +121,19 @@ export const TaskRow = memo(function TaskRow({ task, currentTimeMs, isInNote, on
     </View>
   );
 });
+
+type TaskRowProps = Omit<TaskRowContentProps, 'isOverdue' | 'todayStartMs'> & { currentTimeMs: number };
+
+/** A change of `currentTimeMs` renders the content only when the task becomes overdue or the day changes. */
+export function TaskRow({ currentTimeMs, ...props }: TaskRowProps) {
+  return (
+    <TaskRowContent
+      {...props}
+      isOverdue={isTaskOverdue(props.task, currentTimeMs)}
+      todayStartMs={startOfDay(currentTimeMs).getTime()}
+    />
+  );
+}
 
 const CHECKBOX_WIDTH = 50;
 

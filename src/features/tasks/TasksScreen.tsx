@@ -7,7 +7,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -38,6 +38,7 @@ import { useReminderProblem } from './useReminderProblem';
 function TaskList({ tasks }: { tasks: readonly TaskSummary[] }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
   const currentTimeMs = useCurrentMinute();
   const moveToTrash = useMoveToTrash('task');
   const reportError = useErrorReporter();
@@ -45,9 +46,9 @@ function TaskList({ tasks }: { tasks: readonly TaskSummary[] }) {
   const hasBlockedReminder = reminderProblem && tasks.some((task) => findNextReminder(task, currentTimeMs));
 
   const sections = useMemo(() => {
-    const groups = groupTasks(filterByTerms(tasks, parseSearchTerms(query)), currentTimeMs);
+    const groups = groupTasks(filterByTerms(tasks, parseSearchTerms(deferredQuery)), currentTimeMs);
     return TASK_GROUPS.map((key) => ({ key, title: t(`tasks.groups.${key}`), items: groups[key] }));
-  }, [tasks, query, currentTimeMs, t]);
+  }, [tasks, deferredQuery, currentTimeMs, t]);
 
   const showTaskMenu = useCallback(
     ({ id, title }: TaskSummary) =>
@@ -68,7 +69,7 @@ function TaskList({ tasks }: { tasks: readonly TaskSummary[] }) {
 
   const header = (
     <>
-      <WidenSearchRow query={query} />
+      <WidenSearchRow query={deferredQuery} />
       {hasBlockedReminder && (
         <View style={styles.banner}>
           <ReminderBanner problem={reminderProblem} />
