@@ -57,7 +57,7 @@ export function createAppDriver(page) {
     async captureScreen(name) {
       for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(350);
+        await page.waitForTimeout(colorScheme === 'light' ? 500 : 250);
         await phone.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
       }
       await page.emulateMedia({ colorScheme: 'light' });

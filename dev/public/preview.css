@@ -118,3 +118,9 @@ body > div[style*='safe-area-inset-top'] {
   overflow-wrap: anywhere;
   font-family: JetBrainsMono_500Medium, monospace;
 }
+
+/* A phone keeps the layout of a covered screen. With `display: none`, its list would measure rows as 0 and mount them all. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
