@@ -59,6 +59,10 @@ const hermesBans = {
     ...[
       { property: 'toSorted' },
       { property: 'throwIfAborted' },
+      { property: 'isWellFormed' },
+      { property: 'toWellFormed' },
+      { property: 'isSubsetOf' },
+      { object: 'Promise', property: 'withResolvers' },
       { object: 'Object', property: 'groupBy' },
       { object: 'Map', property: 'groupBy' },
       { object: 'Array', property: 'fromAsync' },
@@ -77,6 +81,11 @@ const hermesBans = {
     {
       selector: "NewExpression[callee.name='TextDecoder'][arguments.length>0][arguments.0.value!='utf-8']",
       message: 'TextDecoder supports only UTF-8 on Hermes.',
+    },
+    {
+      selector:
+        'CallExpression[callee.property.name=/^(map|filter|some|every|find|reduce|flatMap|forEach|toArray)$/][callee.object.callee.property.name=/^(keys|values|entries)$/][callee.object.arguments.length=0]',
+      message: 'Hermes has no iterator helpers; spread the iterator first.',
     },
     {
       selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",

@@ -20,7 +20,7 @@ export function Header({ title, isLarge, leading, children }: HeaderProps) {
   return (
     <View style={styles.header}>
       {leading}
-      <View style={styles.title}>
+      <View style={title ? styles.title : styles.spacer}>
         {!!title && (
           <Text
             role="heading"
@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
+  spacer: { flex: 1, marginEnd: -spacing.sm },
   title: { flex: 1, paddingStart: spacing.xs },
 });

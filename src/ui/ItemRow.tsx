@@ -12,6 +12,8 @@ interface ItemRowProps {
   title: string;
   subtitle?: string;
   subtitleColor?: ColorName;
+  /** Lets the app's own sentence wrap; a user's text is cut to one line. */
+  wrapsSubtitle?: boolean;
   /** Renders `title` and `subtitle`, for example with search matches highlighted. */
   renderText?: (text: string) => ReactNode;
   onPress?: () => void;
@@ -28,6 +30,7 @@ export function ItemRow(props: ItemRowProps) {
     title,
     subtitle,
     subtitleColor = 'textMuted',
+    wrapsSubtitle,
     renderText,
     onPress,
     onLongPress,
@@ -42,7 +45,7 @@ export function ItemRow(props: ItemRowProps) {
           {renderText?.(title) ?? title}
         </Text>
         {!!subtitle && (
-          <Text variant="secondary" color={subtitleColor} numberOfLines={1}>
+          <Text variant="secondary" color={subtitleColor} numberOfLines={wrapsSubtitle ? undefined : 1}>
             {renderText?.(subtitle) ?? subtitle}
           </Text>
         )}

@@ -1,6 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from './theme';
@@ -13,10 +17,11 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when the content scrolls by itself, as a list does. It then gets no gutter. */
   isScrollable?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** The frame of every screen: background, safe areas, gutters and keyboard avoidance. */
-export function Screen({ header, children, footer, isScrollable = true }: ScreenProps) {
+export function Screen({ header, children, footer, isScrollable = true, scrollRef }: ScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -36,6 +41,7 @@ export function Screen({ header, children, footer, isScrollable = true }: Screen
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}

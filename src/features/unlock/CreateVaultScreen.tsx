@@ -1,6 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { MIN_MASTER_PASSWORD_LENGTH } from '../../core/session/newPassword';
 import type { UnlockedVault } from '../../core/session/unlockedVault';
@@ -45,11 +46,15 @@ export function CreateVaultScreen({
   const [usesBiometric, setUsesBiometric] = useState(false);
   const [isWarningAccepted, setIsWarningAccepted] = useState(false);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   const [submitForm, isBusy] = useAction(async () => {
     setWasSubmitted(true);
     const password = await newPassword.validatePassword();
-    if (password === null || !isWarningAccepted) return;
+    if (password === null) return;
+    Keyboard.dismiss();
+    // On a small phone the warning is below the fold.
+    if (!isWarningAccepted) return scrollRef.current?.scrollToEnd();
     const vault = await createVault(password);
     if (usesBiometric) await enableBiometric(vault);
   });
@@ -57,6 +62,7 @@ export function CreateVaultScreen({
   return (
     <Screen
       header={header}
+      scrollRef={scrollRef}
       footer={
         <>
           {wasSubmitted && !isWarningAccepted && <FieldMessage message={t('vault.setup.warningRequired')} />}
