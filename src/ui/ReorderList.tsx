@@ -93,7 +93,10 @@ export function ReorderList<TItem extends { id: string }>({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: insets.bottom + spacing.lg }}
         renderItem={({ item, index }) => (
-          <View style={[styles.cell, { height: rowPitch }, index === draggedIndex && styles.dimmed]}>
+          <View
+            collapsable={false}
+            style={[styles.cell, { height: rowPitch }, index === draggedIndex && styles.dimmed]}
+          >
             <Card>
               {renderRow(
                 item,

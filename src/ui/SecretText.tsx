@@ -1,4 +1,4 @@
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { Text as NativeText } from 'react-native';
 
 import { Text, type TextProps } from './Text';
 import { useIsRightToLeft, useTheme } from './theme';
@@ -8,7 +8,7 @@ const CHARACTER_RUN_PATTERN = /\d+|[!-/:-@[-`{-~]+|[^!-@[-`{-~]+/g;
 const LEFT_TO_RIGHT_MARK = '\u200e';
 
 /** A revealed secret: monospaced, with digits and symbols coloured. */
-export function SecretText({ value, style, ...props }: Omit<TextProps, 'children'> & { value: string }) {
+export function SecretText({ value, ...props }: Omit<TextProps, 'children'> & { value: string }) {
   const { hues } = useTheme();
   const mark = useIsRightToLeft() ? LEFT_TO_RIGHT_MARK : '';
 
@@ -18,7 +18,7 @@ export function SecretText({ value, style, ...props }: Omit<TextProps, 'children
   }
 
   return (
-    <Text variant="secret" {...props} style={[styles.secret, style]}>
+    <Text variant="secret" {...props}>
       {mark}
       {value.match(CHARACTER_RUN_PATTERN)?.map((run, index) => (
         <NativeText key={index} style={getRunStyle(run)}>
@@ -29,8 +29,3 @@ export function SecretText({ value, style, ...props }: Omit<TextProps, 'children
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  // Ligatures would draw `!=` or `->` as one glyph.
-  secret: { fontVariant: ['no-common-ligatures', 'no-contextual'] },
-});

@@ -59,6 +59,7 @@ export function TextField({
   return (
     <View style={styles.container}>
       <View
+        collapsable={false}
         style={[
           styles.field,
           { backgroundColor: colors.surface },

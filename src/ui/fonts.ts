@@ -2,7 +2,6 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
 import { useFonts } from 'expo-font';
 
 const FONTS = {
@@ -10,7 +9,8 @@ const FONTS = {
   Inter_500Medium,
   Inter_600SemiBold,
   Inter_700Bold,
-  JetBrainsMono_500Medium,
+  // React Native cannot turn ligatures off, and they would draw `!=` in a password as one glyph.
+  JetBrainsMono_500Medium: require('./fontFiles/JetBrainsMonoNoLigatures-Medium.ttf'),
 };
 
 /** Also true after a failed load, because the system font keeps the app usable. */

@@ -48,8 +48,9 @@ export function RootLayout() {
 
   return (
     <VaultContext value={vault}>
-      <View aria-hidden={isCovered} style={styles.fill}>
-        <View aria-hidden={isSheetOpen} style={styles.fill}>
+      {/* Toggling `aria-hidden` on a flattened view would re-attach every native child. */}
+      <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
+        <View collapsable={false} aria-hidden={isSheetOpen} style={styles.fill}>
           <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
             <Stack.Protected guard={vault !== null}>
               <Stack.Screen name="(vault)" />
