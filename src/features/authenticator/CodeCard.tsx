@@ -26,8 +26,6 @@ export function CodeCard({ account, code: { current, next }, onCopy, onOpenMenu 
     <Touchable
       label={`${formatAccountName(account)}, ${formatSpokenCode(current)}`}
       accessibilityHint={t('authenticator.copyCode')}
-      accessibilityActions={onOpenMenu && [{ name: 'longpress', label: t('common.more') }]}
-      onAccessibilityAction={onOpenMenu}
       onPress={onCopy}
       onLongPress={onOpenMenu}
       style={[styles.card, { backgroundColor: colors.surface }]}
