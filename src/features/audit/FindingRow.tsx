@@ -69,6 +69,7 @@ export const FindingRow = memo(function FindingRow({ finding }: { finding: Findi
       title={entry.title || t('common.untitled')}
       subtitle={getSubtitle()}
       subtitleColor={finding.kind === 'expired' ? 'danger' : 'textMuted'}
+      wrapsSubtitle
       hasChevron={finding.kind !== 'expiring'}
       action={
         finding.kind === 'expiring' && (

@@ -31,6 +31,7 @@ export function HealthCard({ style }: { style?: StyleProp<ViewStyle> }) {
         tile={<HealthRing report={report} />}
         title={t('audit.title')}
         subtitle={getSummaryText()}
+        wrapsSubtitle
         hasChevron
         onPress={() => router.push('/health')}
       />

@@ -87,6 +87,8 @@ function AccountList({ accounts }: { accounts: readonly OtpAccountSummary[] }) {
         <NoSearchResults query={query} />
       ) : (
         <FlashList
+          // Starting or ending a search resets the scroll position.
+          key={deferredQuery.trim() === '' ? 'all' : 'results'}
           data={matches}
           renderItem={renderAccount}
           keyExtractor={({ id }) => id}

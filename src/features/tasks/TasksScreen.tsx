@@ -84,6 +84,8 @@ function TaskList({ tasks }: { tasks: readonly TaskSummary[] }) {
       </View>
       {sections.some(({ items }) => items.length > 0) ? (
         <SectionedList
+          // Starting or ending a search resets the scroll position.
+          key={deferredQuery.trim() === '' ? 'all' : 'results'}
           sections={sections}
           dividerInset="icon"
           header={header}
