@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 
 import { MASTER_PASSWORD, test } from './app';
+import { dragHandle } from './authenticator.driver';
 
 function dismissSheet(app) {
   return app
@@ -88,10 +89,11 @@ test('categories and folders', async ({ app }) => {
   await app.pressControl('Categories');
   await app.captureScreen('categories');
   await app.pressControl(/^Work/);
+  await app.captureScreen('categories-menu');
   await app.pressControl('Change icon');
   await app.captureScreen('categories-icon');
   await app.pressControl('Server', 'radio');
-  await app.pressControl('Reorder');
+  await dragHandle(app, 0, 2);
   await app.captureScreen('categories-reorder');
 });
 

@@ -50,7 +50,7 @@ test('stores any order', async () => {
     fc.asyncProperty(
       fc.shuffledSubarray(BUILT_IN_IDS, { minLength: BUILT_IN_IDS.length }),
       async (orderedIds) => {
-        await categories.reorderCategories(orderedIds);
+        for (const [index, id] of orderedIds.entries()) await categories.moveCategory(id, index);
         expect(getOrderedIds(store)).toEqual(orderedIds);
       },
     ),

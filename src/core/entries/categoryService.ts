@@ -5,7 +5,7 @@ import type { UnlockedVault } from '../session/unlockedVault';
 import { ignoreDamage } from '../storage/errors';
 import { RECORD_BATCH_SIZE } from '../storage/recordTable';
 import { getNextUpdatedAt } from '../storage/recordType';
-import { getNextSortOrder, saveSortOrder } from '../storage/sortOrder';
+import { getNextSortOrder, moveRecord } from '../storage/sortOrder';
 import { type Category, categoryType } from './category';
 import { entryType } from './entry';
 
@@ -44,8 +44,8 @@ export class CategoryService {
     return this.editCategory(id, { icon });
   }
 
-  reorderCategories(orderedIds: readonly string[]): Promise<void> {
-    return saveSortOrder(this.vault.store, categoryType, orderedIds, this.ports.clock.getCurrentTimeMs());
+  moveCategory(id: string, targetIndex: number): Promise<void> {
+    return moveRecord(this.vault.store, categoryType, id, targetIndex);
   }
 
   /** The category's entries, trashed ones included, stay without a category. Their `updatedAt` does not change. */

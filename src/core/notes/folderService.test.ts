@@ -32,7 +32,7 @@ test('renames a folder', async () => {
 
 test('reorders folders', async () => {
   const ids = [await folders.createFolder('Work'), await folders.createFolder('Home')];
-  await folders.reorderFolders(ids.reverse());
+  await folders.moveFolder(ids[1], 0);
   expect(getNames()).toEqual(['Home', 'Work']);
 });
 

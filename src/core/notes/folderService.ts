@@ -3,7 +3,7 @@ import type { Ports } from '../ports';
 import type { UnlockedVault } from '../session/unlockedVault';
 import { ignoreDamage } from '../storage/errors';
 import { getNextUpdatedAt } from '../storage/recordType';
-import { getNextSortOrder, saveSortOrder } from '../storage/sortOrder';
+import { getNextSortOrder, moveRecord } from '../storage/sortOrder';
 import { folderType } from './folder';
 import { noteType } from './note';
 
@@ -42,8 +42,8 @@ export class FolderService {
     );
   }
 
-  reorderFolders(orderedIds: readonly string[]): Promise<void> {
-    return saveSortOrder(this.vault.store, folderType, orderedIds, this.ports.clock.getCurrentTimeMs());
+  moveFolder(id: string, targetIndex: number): Promise<void> {
+    return moveRecord(this.vault.store, folderType, id, targetIndex);
   }
 
   /** Moves the folder's notes, trashed ones included, to "No folder". Their `updatedAt` does not change. */

@@ -4,8 +4,7 @@ import { compareText } from '../search/searchText';
 import type { UnlockedVault } from '../session/unlockedVault';
 import { ignoreDamage } from '../storage/errors';
 import { getNextUpdatedAt } from '../storage/recordType';
-import { getNextSortOrder, sortBySortOrder } from '../storage/sortOrder';
-import type { Transaction } from '../storage/transaction';
+import { getNextSortOrder, moveRecord, sortBySortOrder, stageSortOrder } from '../storage/sortOrder';
 import { type OtpAccount, type OtpAccountSummary, otpAccountType, type OtpParameters } from './otpAccount';
 import { getCodeIdentity } from './totp';
 
@@ -37,7 +36,6 @@ export function sortActiveAccounts(summaries: readonly OtpAccountSummary[]): Otp
   return sortBySortOrder(summaries.filter(({ deletedAt }) => deletedAt === null));
 }
 
-/** Reordering leaves `updatedAt` alone, so that a backup merge never prefers a move to a real edit. */
 export class AccountService {
   constructor(
     private readonly vault: UnlockedVault,
@@ -88,36 +86,17 @@ export class AccountService {
     );
   }
 
-  /** `targetIndex` is clamped to the list. Writes one record unless its new neighbours leave no gap. */
   moveAccount(id: string, targetIndex: number): Promise<void> {
-    return this.vault.store.transact(async (transaction) => {
-      const otherAccounts = this.getOrderedAccounts().filter((account) => account.id !== id);
-      const index = Math.max(0, Math.min(targetIndex, otherAccounts.length));
-      const previousOrder = otherAccounts[index - 1]?.sortOrder;
-      const nextOrder = otherAccounts[index]?.sortOrder;
-      const lowerBound = previousOrder ?? (nextOrder ?? 0) - 2;
-      const upperBound = nextOrder ?? lowerBound + 2;
-      const sortOrder = (lowerBound + upperBound) / 2;
-
-      if (lowerBound < sortOrder && sortOrder < upperBound) {
-        await transaction.updateRecord(otpAccountType, id, (account) => ({ ...account, sortOrder }));
-      } else {
-        const orderedIds = otherAccounts.map((account) => account.id);
-        orderedIds.splice(index, 0, id);
-        await this.stageOrder(transaction, orderedIds);
-      }
-    });
+    return moveRecord(this.vault.store, otpAccountType, id, targetIndex);
   }
 
   sortAccountsByName(): Promise<void> {
-    return this.vault.store.transact((transaction) => {
-      const sortedAccounts = this.getOrderedAccounts().sort((first, second) =>
-        compareText(first.searchText, second.searchText),
-      );
-      return this.stageOrder(
-        transaction,
-        sortedAccounts.map(({ id }) => id),
-      );
+    const { store } = this.vault;
+    return store.transact((transaction) => {
+      const orderedIds = sortActiveAccounts(store.getSummaries(otpAccountType))
+        .sort((first, second) => compareText(first.searchText, second.searchText))
+        .map(({ id }) => id);
+      return stageSortOrder(store, transaction, otpAccountType, orderedIds);
     });
   }
 
@@ -132,17 +111,5 @@ export class AccountService {
       if (account) accounts.push(account);
     }
     return accounts;
-  }
-
-  private getOrderedAccounts(): OtpAccountSummary[] {
-    return sortActiveAccounts(this.vault.store.getSummaries(otpAccountType));
-  }
-
-  private async stageOrder(transaction: Transaction, orderedIds: readonly string[]): Promise<void> {
-    const indexById = new Map(orderedIds.map((id, index) => [id, index]));
-    for (const account of await this.loadActiveAccounts()) {
-      const sortOrder = indexById.get(account.id) ?? account.sortOrder;
-      if (sortOrder !== account.sortOrder) transaction.putRecord(otpAccountType, { ...account, sortOrder });
-    }
   }
 }

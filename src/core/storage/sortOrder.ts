@@ -1,12 +1,15 @@
 import type { RecordStore } from './recordStore';
-import { getNextUpdatedAt, type RecordType } from './recordType';
+import type { RecordType } from './recordType';
+import type { Transaction } from './transaction';
+
+// Reordering leaves `updatedAt` alone, so that a backup merge never prefers a move to a real edit.
 
 /** A record whose position the user chooses. */
 export interface Ordered {
   id: string;
   sortOrder: number;
   createdAt: number;
-  updatedAt: number;
+  deletedAt?: number | null;
 }
 
 /** A merge can leave equal `sortOrder` values; the older record then leads. */
@@ -22,20 +25,50 @@ export function getNextSortOrder(items: readonly Ordered[]): number {
 }
 
 /** Sets each `sortOrder` to the record's index in `orderedIds`, writing only the records that move. */
-export function saveSortOrder(
+export async function stageSortOrder(
   store: RecordStore,
+  transaction: Transaction,
   type: RecordType<Ordered, Ordered>,
   orderedIds: readonly string[],
-  currentTimeMs: number,
+): Promise<void> {
+  const indexById = new Map(orderedIds.map((id, index) => [id, index]));
+  for await (const batch of store.scanRecords(type)) {
+    for (const { id, record } of batch) {
+      const sortOrder = indexById.get(id);
+      if (record && sortOrder !== undefined && sortOrder !== record.sortOrder) {
+        transaction.putRecord(type, { ...record, sortOrder });
+      }
+    }
+  }
+}
+
+/**
+ * Moves a record among those outside the trash. `targetIndex` is clamped to the list.
+ * Writes one record unless its new neighbours leave no gap.
+ */
+export function moveRecord(
+  store: RecordStore,
+  type: RecordType<Ordered, Ordered>,
+  id: string,
+  targetIndex: number,
 ): Promise<void> {
   return store.transact(async (transaction) => {
-    for (const [sortOrder, id] of orderedIds.entries()) {
-      if (store.getSummary(type, id)?.sortOrder === sortOrder) continue;
-      await transaction.updateRecord(type, id, (record) => ({
-        ...record,
-        sortOrder,
-        updatedAt: getNextUpdatedAt(record, currentTimeMs),
-      }));
+    const otherItems = sortBySortOrder(
+      store.getSummaries(type).filter((item) => item.id !== id && (item.deletedAt ?? null) === null),
+    );
+    const index = Math.max(0, Math.min(targetIndex, otherItems.length));
+    const previousOrder = otherItems[index - 1]?.sortOrder;
+    const nextOrder = otherItems[index]?.sortOrder;
+    const lowerBound = previousOrder ?? (nextOrder ?? 0) - 2;
+    const upperBound = nextOrder ?? lowerBound + 2;
+    const sortOrder = (lowerBound + upperBound) / 2;
+
+    if (lowerBound < sortOrder && sortOrder < upperBound) {
+      await transaction.updateRecord(type, id, (record) => ({ ...record, sortOrder }));
+    } else {
+      const orderedIds = otherItems.map((item) => item.id);
+      orderedIds.splice(index, 0, id);
+      await stageSortOrder(store, transaction, type, orderedIds);
     }
   });
 }

@@ -39,7 +39,7 @@ export function CategoriesScreen() {
       maxNameLength={MAX_CATEGORY_NAME_LENGTH}
       onCreate={(name) => categoryService.createCategory(name)}
       onRename={(id, name) => categoryService.renameCategory(id, name)}
-      onReorder={(orderedIds) => categoryService.reorderCategories(orderedIds)}
+      onMove={(id, targetIndex) => categoryService.moveCategory(id, targetIndex)}
       onDelete={(id) => categoryService.deleteCategory(id)}
       createExtraAction={(group) => ({
         title: t('settings.categories.changeIcon'),

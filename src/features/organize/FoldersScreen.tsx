@@ -25,7 +25,7 @@ export function FoldersScreen() {
       maxNameLength={MAX_FOLDER_NAME_LENGTH}
       onCreate={(name) => folderService.createFolder(name)}
       onRename={(id, name) => folderService.renameFolder(id, name)}
-      onReorder={(orderedIds) => folderService.reorderFolders(orderedIds)}
+      onMove={(id, targetIndex) => folderService.moveFolder(id, targetIndex)}
       onDelete={(id) => folderService.deleteFolder(id)}
     />
   );

@@ -146,8 +146,8 @@ describe('categories and folders', () => {
 
   test('moves a category up', async () => {
     const { store } = await renderUnlockedApp({ href: '/categories' });
-    await pressControl('Reorder');
-    await pressControl('Move up: Social');
+    await pressControl('Social, 0 items');
+    await pressControl('Move up');
     await waitFor(() => expect(sortBySortOrder(store.getSummaries(categoryType))[0].id).toBe('social'));
   });
 
