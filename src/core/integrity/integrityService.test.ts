@@ -1,9 +1,12 @@
 import { createFolder, createLogin, createNote, createTask, putRecords } from '../../../test/records';
 import { createTestVault, executeSql, restartTestVault } from '../../../test/testVault';
 import { CancelledError } from '../async/cancellation';
+import { attachmentType } from '../attachments/attachment';
+import { AttachmentFiles } from '../attachments/attachmentFiles';
 import { entryType } from '../entries/entry';
 import { folderType } from '../notes/folder';
 import { noteType, noteVersionType } from '../notes/note';
+import { NoteMediaService } from '../notes/noteMediaService';
 import { taskType } from '../tasks/task';
 import { IntegrityService } from './integrityService';
 
@@ -68,4 +71,53 @@ test('does not delete a record that was restored since the scan', async () => {
   await putRecords(store, entryType, [login]);
   await integrity.deleteDamagedRecord(damagedRecords[0]);
   expect(await store.getRecord(entryType, 'login')).toEqual(login);
+});
+
+describe('attachment files', () => {
+  async function scanPhoto(changeFile) {
+    const { ports, vault, store } = await createTestVault();
+    const file = await ports.media.createFile({ mimeType: 'image/png', bytes: new Uint8Array(100) });
+    const { media, attachments } = await vault.getService(NoteMediaService).encryptMedia('note', file);
+    await putRecords(store, attachmentType, attachments);
+    const body = { content: { document: { type: 'doc' }, media: [media] } };
+    await putRecords(store, noteType, [{ ...createNote({ id: 'note' }), body }]);
+    const [attachment] = attachments;
+    await changeFile(ports.fileSystem, vault.getService(AttachmentFiles).getUri(attachment.fileName));
+    const integrity = vault.getService(IntegrityService);
+    await integrity.scanVault();
+    return { integrity, store, attachment };
+  }
+
+  const deleteFile = (fileSystem, uri) => fileSystem.deleteFile(uri);
+
+  async function flipBit(fileSystem, uri) {
+    const bytes = await fileSystem.readFile(uri);
+    bytes[50] ^= 1;
+    await fileSystem.writeFile(uri, bytes);
+  }
+
+  test('accepts an intact file', async () => {
+    const { integrity } = await scanPhoto(() => undefined);
+    expect(integrity.getDamagedRecords()).toEqual([]);
+  });
+
+  test.each([
+    ['missing', deleteFile],
+    ['changed', flipBit],
+  ])('finds a %s file', async (_, changeFile) => {
+    const { integrity, attachment } = await scanPhoto(changeFile);
+    expect(integrity.getDamagedRecords()).toEqual([{ type: attachmentType, id: attachment.id }]);
+  });
+
+  test('clears the damage when a restore replaces the file', async () => {
+    const { integrity, store, attachment } = await scanPhoto(deleteFile);
+    await putRecords(store, attachmentType, [{ ...attachment, fileName: 'restored' }]);
+    expect(integrity.getDamagedRecords()).toEqual([]);
+  });
+
+  test('deletes the attachment of a damaged file', async () => {
+    const { integrity, store, attachment } = await scanPhoto(flipBit);
+    await integrity.deleteDamagedRecord(integrity.getDamagedRecords()[0]);
+    expect(store.getSummary(attachmentType, attachment.id)).toBeUndefined();
+  });
 });
