@@ -8,7 +8,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
@@ -91,9 +91,14 @@ function NoMatches({
   const { colors } = useTheme();
   if (isLoading)
     return (
-      <ActivityIndicator aria-label={t('notes.list.searching')} color={colors.accent} style={styles.fill} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('notes.list.searching')}
+        color={colors.accent}
+        style={styles.fill}
+      />
     );
-  if (query.trim() !== '') return <NoSearchResults query={query} />;
+  if (query !== '') return <NoSearchResults query={query} />;
   return (
     <EmptyState
       icon={FolderOpen}
@@ -110,7 +115,8 @@ function NoteBrowser() {
   const [query, setQuery] = useState('');
   const [chosenFilter, setFilter] = useState<NoteFilter>({});
   const folders = useSummaries(folderType);
-  const terms = useMemo(() => parseSearchTerms(query), [query]);
+  const deferredQuery = useDeferredValue(query.trim());
+  const terms = useMemo(() => parseSearchTerms(deferredQuery), [deferredQuery]);
   const { notes: matches, isLoading, getExcerpt } = useNoteSearch(terms);
 
   const { filter, notes } = useMemo(() => {
@@ -142,10 +148,10 @@ function NoteBrowser() {
           getExcerpt={getExcerpt}
           selectedIds={selectedIds}
           onToggleSelection={toggleSelection}
-          header={<WidenSearchRow query={query} />}
+          header={<WidenSearchRow query={deferredQuery} />}
         />
       ) : (
-        <NoMatches query={query} isLoading={isLoading} onShowAll={() => setFilter({})} />
+        <NoMatches query={deferredQuery} isLoading={isLoading} onShowAll={() => setFilter({})} />
       )}
       {!isSelecting && (
         <FloatingButton icon={Plus} label={t('notes.list.create')} onPress={() => createNote(filter)} />
