@@ -68,7 +68,7 @@ function formatTextNode(
 
   let markdown = escapeText(text);
   for (const { type } of marks) {
-    if (type === 'link' || type === 'code') continue;
+    if (type === 'link' || type === 'code' || type === 'hidden') continue;
     const { tagName, delimiter } = MARK_SYNTAX[type];
     markdown =
       usesDelimiter && delimiter ? delimiter + markdown + delimiter : `<${tagName}>${markdown}</${tagName}>`;

@@ -6,9 +6,10 @@ import type { CryptoPort } from '../ports/crypto';
 import type { UnlockedVault } from '../session/unlockedVault';
 import { getEntryKey, getNoteKey } from './contentKeys';
 import type { ImportedItem, UnsupportedItem } from './importedItem';
+import { createUnsupported } from './itemBuilders';
 import { assertWithinLimit } from './limits';
 import { checkNoteMedia } from './noteMedia';
-import { countContentKeys } from './vaultContents';
+import { countContentKeys, createLockedNoteMatcher } from './vaultContents';
 
 export type StorableItem = Exclude<ImportedItem, UnsupportedItem>;
 
@@ -83,6 +84,7 @@ export async function createImportPlan(
   const { keyedItems, leftOut } = await computeKeys(items, crypto, yieldIfDue);
   const storedCounts = await countContentKeys(vault, crypto, new Set(items.map(getItemTitle)), yieldIfDue);
 
+  const matchesLockedNote = createLockedNoteMatcher(vault.store);
   const plan: ImportPlan = { newItems: [], duplicates: [], leftOut };
   const seenKeys = new Set<string>();
   for (const { item, contentKey } of keyedItems) {
@@ -90,7 +92,13 @@ export async function createImportPlan(
     const storedCount = storedCounts.get(contentKey) ?? 0;
     const isRepeated = seenKeys.has(fullKey);
     if (!isRepeated && storedCount > 0) storedCounts.set(contentKey, storedCount - 1);
-    (isRepeated || storedCount > 0 ? plan.duplicates : plan.newItems).push(item);
+    if (isRepeated || storedCount > 0) {
+      plan.duplicates.push(item);
+    } else if (item.kind === 'note' && matchesLockedNote(item)) {
+      plan.leftOut.push(createUnsupported(item.title, 'lockedNote'));
+    } else {
+      plan.newItems.push(item);
+    }
     seenKeys.add(fullKey);
     await yieldIfDue();
   }

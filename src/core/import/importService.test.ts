@@ -14,10 +14,12 @@ import { categoryType } from '../entries/category';
 import { entryType } from '../entries/entry';
 import { folderType } from '../notes/folder';
 import { noteType } from '../notes/note';
+import { NoteLockService } from '../notes/noteLockService';
+import { NoteMediaService } from '../notes/noteMediaService';
 import { otpAccountType } from '../otp/otpAccount';
 import { LockoutError } from '../session/passwordThrottle';
 import { ImportService } from './importService';
-import { createLogin, createNote } from './itemBuilders';
+import { createLogin, createNote, createTextDocument } from './itemBuilders';
 
 let ports, vault, store, service;
 
@@ -147,6 +149,57 @@ describe('duplicates', () => {
     const notes = [3, 4].map((lastByte) => createMediaNote(async () => Uint8Array.of(1, 2, lastByte)));
     const plan = await importItems(notes);
     expect([plan.duplicates[0].media, plan.newItems[0].media]).toEqual(notes.map(({ media }) => media));
+  });
+});
+
+describe('locked notes', () => {
+  async function importAndLock(fields) {
+    const note = createNote({ document: createTextDocument('combination 4821'), ...fields });
+    await importItems([note]);
+    const locks = vault.getService(NoteLockService);
+    const [{ id: noteId }] = store.getSummaries(noteType);
+    await locks.changeLock({ noteId, key: null }, await locks.createPasswordLock(noteId, 'abc12345'));
+    return note;
+  }
+
+  test.each([{ title: 'Safe' }, { title: '' }, { title: '', createdAt: 1000 }])(
+    'adds no unlocked copy of %j',
+    async (fields) => {
+      const plan = await importItems([await importAndLock(fields)]);
+      expect(plan.leftOut).toMatchObject([{ title: fields.title, reason: 'lockedNote' }]);
+      expect(store.getSummaries(noteType)).toMatchObject([{ lockMode: 'password' }]);
+    },
+  );
+
+  test('recognises a renamed note by its creation time', async () => {
+    const note = await importAndLock({ title: 'Renamed', createdAt: 1000 });
+    expect((await importItems([{ ...note, title: 'Safe' }])).newItems).toEqual([]);
+  });
+
+  test('imports an untitled note with another creation time', async () => {
+    const note = await importAndLock({ createdAt: 1000 });
+    expect((await importItems([{ ...note, createdAt: 2000 }])).newItems).toHaveLength(1);
+  });
+});
+
+describe('thumbnails', () => {
+  const importLargePhoto = () => importItems([createMediaNote(async () => new Uint8Array(5_000_000))]);
+
+  test('gives a large photo a cover in the notes list', async () => {
+    await importLargePhoto();
+    const cover = await vault.getService(NoteMediaService).readCover(store.getSummaries(noteType)[0].id);
+    expect(cover.uri).toMatch(/^data:image\/jpeg;base64,A/);
+  });
+
+  test('leaves no plaintext file', async () => {
+    await importLargePhoto();
+    expect(await ports.fileSystem.listFileNames('temporary')).toEqual([]);
+  });
+
+  test('stores a photo that the phone cannot decode', async () => {
+    ports.media.renderImage = () => Promise.reject(new Error('unsupported codec'));
+    await importLargePhoto();
+    expect((await readFirstRecord(noteType)).body.content.media).toMatchObject([{ thumbnail: null }]);
   });
 });
 

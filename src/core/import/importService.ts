@@ -1,7 +1,9 @@
 import { createYielder, type YieldIfDue } from '../async/timeSlicing';
-import { AttachmentFiles, type EncryptedFile } from '../attachments/attachmentFiles';
+import { AttachmentFiles } from '../attachments/attachmentFiles';
 import type { Category } from '../entries/category';
 import { createMemorySource, withFileReader } from '../files/fileAccess';
+import { getMediaKind } from '../notes/note';
+import { NoteMediaService } from '../notes/noteMediaService';
 import type { Ports } from '../ports';
 import type { Bytes } from '../ports/crypto';
 import type { PickedDocument } from '../ports/documents';
@@ -13,12 +15,14 @@ import { createImportPlan, getMediaSizeBytes, type ImportPlan, type StorableItem
 import { InputFile } from './inputFile';
 import { assertWithinLimit } from './limits';
 import type { FileResult } from './parseFile';
-import { RecordWriter } from './recordWriter';
+import { type MediaFiles, RecordWriter } from './recordWriter';
 import { readLiveAccounts } from './vaultContents';
 
 const READ_CHUNK_LENGTH = 1024 * 1024;
 /** For progress: storing one record takes about as long as encrypting this much media. */
 const RECORD_WEIGHT_BYTES = 20_000;
+/** A smaller image is no larger than a thumbnail would be, and serves as its own. */
+const MIN_THUMBNAILED_IMAGE_SIZE_BYTES = 128 * 1024;
 
 interface CommitOptions {
   /** The name that the user sees, so that a source folder of that name joins a built-in category. */
@@ -160,14 +164,19 @@ export class ImportService {
     items: readonly StorableItem[],
     signal: AbortSignal | undefined,
     onProgress: (processedBytes: number) => void,
-  ): Promise<Map<ImportedMedia, EncryptedFile>> {
+  ): Promise<Map<ImportedMedia, MediaFiles>> {
     const attachmentFiles = this.vault.getService(AttachmentFiles);
+    const mediaService = this.vault.getService(NoteMediaService);
     const yieldIfDue = this.createYielder(signal);
-    const filesByMedia = new Map<ImportedMedia, EncryptedFile>();
+    const filesByMedia = new Map<ImportedMedia, MediaFiles>();
     let processedBytes = 0;
     for (const media of items.flatMap((item) => (item.kind === 'note' ? item.media : []))) {
-      const source = createMemorySource(await media.readBytes());
-      filesByMedia.set(media, await attachmentFiles.encryptToFile(source, { signal }));
+      const bytes = await media.readBytes();
+      const original = await attachmentFiles.encryptToFile(createMemorySource(bytes), { signal });
+      const needsThumbnail =
+        getMediaKind(media.mimeType) === 'video' || bytes.length >= MIN_THUMBNAILED_IMAGE_SIZE_BYTES;
+      const thumbnail = needsThumbnail ? await mediaService.encryptThumbnail(bytes, media.mimeType) : null;
+      filesByMedia.set(media, { original, thumbnail });
       processedBytes += media.sizeBytes;
       onProgress(processedBytes);
       await yieldIfDue();

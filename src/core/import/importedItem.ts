@@ -49,6 +49,7 @@ export type UnsupportedReason =
   | 'otpNote'
   | 'missingTransferPart'
   | 'noteTooLarge'
+  | 'lockedNote'
   | 'encryptedContent'
   | 'browserAccount'
   | 'invalidRecord';

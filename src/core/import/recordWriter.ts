@@ -4,12 +4,14 @@ import { createId } from '../crypto/ids';
 import { type Category, categoryType, MAX_CATEGORY_NAME_LENGTH } from '../entries/category';
 import { type Entry, entryType } from '../entries/entry';
 import { folderType, MAX_FOLDER_NAME_LENGTH } from '../notes/folder';
-import { type NoteMedia, noteType } from '../notes/note';
+import { type AttachmentReference, getMediaKind, type NoteMedia, noteType } from '../notes/note';
+import type { EncryptedThumbnail } from '../notes/noteMediaService';
 import { getAccountIdentity } from '../otp/accountService';
 import { type OtpAccount, otpAccountType, type OtpParameters } from '../otp/otpAccount';
 import type { Ports } from '../ports';
 import { normalizeText } from '../search/searchText';
 import type { RecordStore } from '../storage/recordStore';
+import { getNextSortOrder, type Ordered } from '../storage/sortOrder';
 import type { Transaction } from '../storage/transaction';
 import type {
   ImportedCard,
@@ -29,13 +31,9 @@ function shortenName(name: string, maxLength: number): string {
   return `…${name.slice(1 - maxLength).replace(/^[\udc00-\udfff]/, '')}`;
 }
 
-function getNextSortOrder(records: readonly { sortOrder: number }[]): number {
-  return records.reduce((next, { sortOrder }) => Math.max(next, sortOrder + 1), 0);
-}
-
 /** Returns a function that gives the id of the category or folder with a name, creating it on first use. */
 function createGroupResolver(
-  groups: readonly { id: string; name: string; sortOrder: number }[],
+  groups: readonly (Ordered & { name: string })[],
   maxNameLength: number,
   createGroup: (fields: { name: string; sortOrder: number }) => string,
 ): (sourceName: string | null) => string | null {
@@ -51,12 +49,17 @@ function createGroupResolver(
   };
 }
 
+export interface MediaFiles {
+  original: EncryptedFile;
+  thumbnail: EncryptedThumbnail | null;
+}
+
 interface RecordWriterOptions {
   store: RecordStore;
   transaction: Transaction;
   ports: Pick<Ports, 'clock' | 'crypto'>;
   liveAccounts: readonly OtpAccount[];
-  filesByMedia: ReadonlyMap<ImportedMedia, EncryptedFile>;
+  filesByMedia: ReadonlyMap<ImportedMedia, MediaFiles>;
   getCategoryName(category: Category): string;
 }
 
@@ -150,20 +153,23 @@ export class RecordWriter {
     }
   }
 
-  private stageAttachment(noteId: string, media: ImportedMedia): NoteMedia {
-    const file = this.options.filesByMedia.get(media);
-    if (!file) throw new Error('filesByMedia has no file for a media item of the note');
-    const { fileName, sizeBytes, key } = file;
+  private stageAttachment(noteId: string, { fileName, sizeBytes, key }: EncryptedFile): AttachmentReference {
     const attachment = { ...this.createEntityFields(), noteId, fileName, sizeBytes };
     this.options.transaction.putRecord(attachmentType, attachment);
+    return { attachmentId: attachment.id, key };
+  }
+
+  private stageMedia(noteId: string, media: ImportedMedia): NoteMedia {
+    const files = this.options.filesByMedia.get(media);
+    if (!files) throw new Error('filesByMedia has no file for a media item of the note');
+    const { original, thumbnail } = files;
     return {
-      attachmentId: attachment.id,
-      key,
-      kind: media.mimeType.startsWith('video/') ? 'video' : 'image',
+      ...this.stageAttachment(noteId, original),
+      kind: getMediaKind(media.mimeType),
       mimeType: media.mimeType,
-      width: null,
-      height: null,
-      thumbnail: null,
+      width: thumbnail?.width ?? null,
+      height: thumbnail?.height ?? null,
+      thumbnail: thumbnail && this.stageAttachment(noteId, thumbnail),
     };
   }
 
@@ -171,7 +177,7 @@ export class RecordWriter {
     const entityFields = this.createEntityFields(note);
     const idsBySourceId = new Map<string, string>();
     const media = note.media.map((source) => {
-      const noteMedia = this.stageAttachment(entityFields.id, source);
+      const noteMedia = this.stageMedia(entityFields.id, source);
       idsBySourceId.set(source.sourceId, noteMedia.attachmentId);
       return noteMedia;
     });

@@ -11,6 +11,7 @@ import type { UnlockedVault } from '../session/unlockedVault';
 import type { RecordStore } from '../storage/recordStore';
 import type { Identified, RecordType } from '../storage/recordType';
 import { getEntryKey, getNoteKey } from './contentKeys';
+import type { ImportedNote } from './importedItem';
 import { computeMediaDigest } from './noteMedia';
 
 /** Skips trashed and damaged records: an import that matched one would leave no usable copy. */
@@ -79,4 +80,20 @@ export async function countContentKeys(
     }
   }
   return countsByKey;
+}
+
+/**
+ * Returns a test of whether a locked note may have come from an imported note, by title or creation time.
+ * A stored digest of the content would be exact, but would let anyone in the vault test guesses of a locked body.
+ */
+export function createLockedNoteMatcher(store: RecordStore): (note: ImportedNote) => boolean {
+  const lockedNotes = store
+    .getSummaries(noteType)
+    .filter(({ lockMode, deletedAt }) => lockMode !== 'none' && deletedAt === null);
+  const titles = new Set(lockedNotes.map(({ title }) => title));
+  const creationTimes = new Set(lockedNotes.map(({ createdAt }) => createdAt));
+  return ({ title, createdAt }) => {
+    if (createdAt === null) return titles.has(title);
+    return creationTimes.has(Math.round(createdAt)) || (title !== '' && titles.has(title));
+  };
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { passwordWrappedKeySchema } from '../crypto/passwordKeys';
 import { createSearchText } from '../search/searchText';
 import { entityFields, idSchema, type RecordType, trashableEntityFields } from '../storage/recordType';
-import { getPlainText, type RichTextNode, richTextNodeSchema } from './richText';
+import { getMaskedText, type RichTextNode, richTextNodeSchema } from './richText';
 
 export const NOTE_COLORS = ['none', 'red', 'orange', 'yellow', 'green', 'blue', 'purple'] as const;
 export const MAX_NOTE_TITLE_LENGTH = 500;
@@ -15,6 +15,7 @@ export const attachmentReferenceSchema = z.object({ attachmentId: idSchema, key:
 export const noteMediaSchema = attachmentReferenceSchema.extend({
   kind: z.enum(['image', 'video']),
   mimeType: z.string().regex(/^(image|video)\/[\w.+-]+$/),
+  /** Only the ratio is used. Imported media has the dimensions of its thumbnail. */
   width: z.number().positive().nullable(),
   height: z.number().positive().nullable(),
   /** A small JPEG, stored as an attachment of its own. */
@@ -79,9 +80,13 @@ export interface NoteSummary extends Omit<Note, 'lock' | 'body'> {
   searchText: string;
 }
 
+export function getMediaKind(mimeType: string): NoteMedia['kind'] {
+  return mimeType.startsWith('video/') ? 'video' : 'image';
+}
+
 function createSnippet(document: RichTextNode): string {
   // The slice may end in the first half of a surrogate pair.
-  return getPlainText(document)
+  return getMaskedText(document)
     .replace(/\n\s+/g, '\n')
     .trim()
     .slice(0, SNIPPET_LENGTH)

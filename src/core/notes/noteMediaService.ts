@@ -2,6 +2,7 @@ import { type Attachment, attachmentType, MAX_ATTACHMENT_SIZE_BYTES } from '../a
 import {
   AttachmentFiles,
   AttachmentTooLargeError,
+  type EncryptedFile,
   type TransferOptions,
 } from '../attachments/attachmentFiles';
 import { concatBytes } from '../crypto/bytes';
@@ -12,10 +13,10 @@ import type { Bytes } from '../ports/crypto';
 import type { ByteSink } from '../ports/fileSystem';
 import type { MediaFile } from '../ports/media';
 import type { UnlockedVault } from '../session/unlockedVault';
-import { type AttachmentReference, type NoteMedia, noteType } from './note';
+import { type AttachmentReference, getMediaKind, type NoteMedia, noteType } from './note';
 
 const THUMBNAIL_SIZE = 1024;
-/** An imported image has no thumbnail, and stands in for one up to this size. */
+/** An image without a thumbnail stands in for one up to this size. */
 const MAX_PREVIEW_SIZE_BYTES = 4 * 1024 * 1024;
 const MAX_COVER_CACHE_LENGTH = 16 * 1024 * 1024;
 
@@ -35,6 +36,8 @@ export interface MediaPreview extends Pick<NoteMedia, 'kind' | 'width' | 'height
   uri: string | null;
 }
 
+export type EncryptedThumbnail = EncryptedFile & Pick<MediaFile, 'width' | 'height'>;
+
 export class UnreadableImageError extends Error {
   override name = 'UnreadableImageError';
 
@@ -47,8 +50,9 @@ function scaleProgress({ signal, onProgress }: MediaTransferOptions, sizeBytes: 
   return { signal, onProgress: (processedBytes) => onProgress?.(processedBytes / sizeBytes) };
 }
 
-/** iOS chooses the demuxer by the file extension. */
-function getVideoExtension(mimeType: string): string {
+/** iOS chooses a video's demuxer by the file extension. Image decoders read the content. */
+function getFileExtension(mimeType: string): string {
+  if (getMediaKind(mimeType) === 'image') return 'img';
   return mimeType === 'video/quicktime' ? 'mov' : 'mp4';
 }
 
@@ -87,10 +91,7 @@ export class NoteMediaService {
 
       const cleanFile = await this.removeMetadata(file);
       plaintextFiles.push(cleanFile);
-      // A codec that this phone cannot decode must not prevent storing the video.
-      const thumbnailFile = await this.ports.media
-        .createThumbnail(cleanFile, THUMBNAIL_SIZE)
-        .catch(() => null);
+      const thumbnailFile = await this.createThumbnailFile(cleanFile);
       if (thumbnailFile) plaintextFiles.push(thumbnailFile);
 
       const original = await this.encryptFile(noteId, cleanFile, options);
@@ -107,6 +108,26 @@ export class NoteMediaService {
         },
         attachments: thumbnail ? [original.attachment, thumbnail.attachment] : [original.attachment],
       };
+    } finally {
+      await this.deletePlaintextFiles(plaintextFiles);
+    }
+  }
+
+  /** For imported media. Resolves to null when the phone cannot decode it. Call inside `AttachmentFiles.withLease`. */
+  async encryptThumbnail(bytes: Bytes, mimeType: string): Promise<EncryptedThumbnail | null> {
+    const { fileSystem } = this.ports;
+    const uri = this.createTemporaryUri(mimeType);
+    const file: MediaFile = { uri, kind: getMediaKind(mimeType), mimeType, width: null, height: null };
+    const plaintextFiles = [file];
+    try {
+      await withFileWriter(fileSystem, uri, (writer) => writer.writeBytes(bytes));
+      const thumbnailFile = await this.createThumbnailFile(file);
+      if (!thumbnailFile) return null;
+      plaintextFiles.push(thumbnailFile);
+      const encryptedFile = await withFileReader(fileSystem, thumbnailFile.uri, (reader) =>
+        this.files.encryptToFile(reader),
+      );
+      return { ...encryptedFile, width: thumbnailFile.width, height: thumbnailFile.height };
     } finally {
       await this.deletePlaintextFiles(plaintextFiles);
     }
@@ -156,13 +177,21 @@ export class NoteMediaService {
 
   /** The phone's players accept only files. The caller deletes the result with `deletePlaintextFiles`. */
   async createPlaybackFile(media: NoteMedia, options?: MediaTransferOptions): Promise<string> {
-    const { crypto, fileSystem } = this.ports;
-    const uri = fileSystem.getFileUri(
-      'temporary',
-      `${createId(crypto)}.${getVideoExtension(media.mimeType)}`,
+    const uri = this.createTemporaryUri(media.mimeType);
+    await withFileWriter(this.ports.fileSystem, uri, (writer) =>
+      this.decryptAttachment(media, writer, options),
     );
-    await withFileWriter(fileSystem, uri, (writer) => this.decryptAttachment(media, writer, options));
     return uri;
+  }
+
+  private createTemporaryUri(mimeType: string): string {
+    const { crypto, fileSystem } = this.ports;
+    return fileSystem.getFileUri('temporary', `${createId(crypto)}.${getFileExtension(mimeType)}`);
+  }
+
+  /** A codec that this phone cannot decode must not prevent storing the file. */
+  private createThumbnailFile(file: MediaFile): Promise<MediaFile | null> {
+    return this.ports.media.createThumbnail(file, THUMBNAIL_SIZE).catch(() => null);
   }
 
   private async removeMetadata(file: MediaFile): Promise<MediaFile> {

@@ -5,7 +5,7 @@ import { createYielder } from '../async/timeSlicing';
 import { findMatchRanges, normalizeText } from '../search/searchText';
 import type { UnlockedVault } from '../session/unlockedVault';
 import { type Note, type NoteSummary, noteType } from './note';
-import { getPlainText } from './richText';
+import { getMaskedText } from './richText';
 
 const PUBLISH_INTERVAL_MS = 150;
 const SCAN_CHUNK_LENGTH = 256;
@@ -120,7 +120,7 @@ export class NoteSearch {
 
   private setBody(id: string, note: Note | null): void {
     if (note && 'content' in note.body) {
-      const text = getPlainText(note.body.content.document).trim();
+      const text = getMaskedText(note.body.content.document).trim();
       this.bodies.set(id, { text, searchText: normalizeText(text) });
     } else {
       this.bodies.delete(id);

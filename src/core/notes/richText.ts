@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 const attributesSchema = z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()]));
 
-/** A Tiptap JSON node. A `media` node is a block whose `attrs.attachmentId` names a `NoteMedia`. */
+/**
+ * A Tiptap JSON node. A `media` node is a block whose `attrs.attachmentId` names a `NoteMedia`.
+ * The `hidden` mark is on an imported secret, which only the open note shows.
+ */
 export const richTextNodeSchema = z.object({
   type: z.enum([
     'doc',
@@ -25,7 +28,7 @@ export const richTextNodeSchema = z.object({
   marks: z
     .array(
       z.object({
-        type: z.enum(['bold', 'italic', 'underline', 'strike', 'code', 'link']),
+        type: z.enum(['bold', 'italic', 'underline', 'strike', 'code', 'link', 'hidden']),
         attrs: attributesSchema.optional(),
       }),
     )
@@ -39,11 +42,23 @@ export type RichTextNode = z.infer<typeof richTextNodeSchema>;
 
 const TEXT_BLOCK_TYPES: ReadonlySet<RichTextNode['type']> = new Set(['paragraph', 'heading', 'codeBlock']);
 
-/** Returns the text of `node`, with one line per block. */
-export function getPlainText(node: RichTextNode): string {
+const HIDDEN_TEXT_MASK = '••••••••';
+
+function joinText(node: RichTextNode, getText: (textNode: RichTextNode) => string | undefined): string {
   if (node.type === 'hardBreak') return '\n';
-  return (
-    node.text ?? (node.content ?? []).map(getPlainText).join(TEXT_BLOCK_TYPES.has(node.type) ? '' : '\n')
+  const separator = TEXT_BLOCK_TYPES.has(node.type) ? '' : '\n';
+  return getText(node) ?? (node.content ?? []).map((child) => joinText(child, getText)).join(separator);
+}
+
+/** Returns the text of `node`, with one line per block. Lists and search use `getMaskedText` instead. */
+export function getPlainText(node: RichTextNode): string {
+  return joinText(node, ({ text }) => text);
+}
+
+/** Like `getPlainText`, with a fixed mask in place of text that has the `hidden` mark. */
+export function getMaskedText(node: RichTextNode): string {
+  return joinText(node, ({ text, marks }) =>
+    marks?.some(({ type }) => type === 'hidden') ? HIDDEN_TEXT_MASK : text,
   );
 }
 

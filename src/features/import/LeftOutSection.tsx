@@ -3,6 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
+import type { UnsupportedReason } from '../../core/import/importedItem';
 import { getItemTitle } from '../../core/import/importPlan';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
@@ -12,6 +13,11 @@ import { useFormatters } from '../shell/useFormatters';
 import type { ItemList } from './ItemListStep';
 import type { Preview } from './useImportFlow';
 import { useRefusalText } from './useRefusalText';
+
+function getAdviceKey(reason: UnsupportedReason) {
+  if (reason === 'browserAccount') return 'notNeeded';
+  return reason === 'lockedNote' ? 'lockedNoteAdvice' : 'keepInOldApp';
+}
 
 /** One row for each cause of something not being imported. */
 export function LeftOutSection({
@@ -41,9 +47,7 @@ export function LeftOutSection({
     },
     ...[...new Set(plan.leftOut.map(({ reason }) => reason))].map((reason) => ({
       title: t(`transfer.reasons.${reason}`),
-      description: t(
-        reason === 'browserAccount' ? 'transfer.preview.notNeeded' : 'transfer.preview.keepInOldApp',
-      ),
+      description: t(`transfer.preview.${getAdviceKey(reason)}`),
       tile: <IconTile icon={TriangleAlert} color="orange" />,
       rows: plan.leftOut
         .filter((item) => item.reason === reason)

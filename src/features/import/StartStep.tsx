@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,19 +20,39 @@ import { BrandTile } from '../brands/BrandTile';
 import { ImportHeader } from './ImportHeader';
 import { type Source, SOURCE_GROUPS } from './sources';
 
+/** The scanner returns to the screen below it, which then lists the new accounts. */
+function openScanner() {
+  router.dismissTo('/authenticator');
+  router.push('/codes/scan');
+}
+
 function SourceRow({ source, onPickFiles }: { source: Source; onPickFiles: () => void }) {
   const { t } = useTranslation();
   const name = 'name' in source ? source.name : t(`transfer.sourceNames.${source.id}`);
 
   async function showHint() {
-    const isConfirmed = await presentSheet<boolean>((close) => (
+    // Google Authenticator exports QR codes instead of a file.
+    const canScan = source.id === 'googleAuthenticator';
+    const choice = await presentSheet<'scan' | 'file'>((close) => (
       <SheetContent
         title={name}
         message={t(`transfer.hints.${source.id}`)}
-        footer={<Button label={t('transfer.haveFile')} onPress={() => close(true)} />}
+        footer={
+          <>
+            {canScan && (
+              <Button icon={ScanLine} label={t('authenticator.scan.title')} onPress={() => close('scan')} />
+            )}
+            <Button
+              variant={canScan ? 'secondary' : 'primary'}
+              label={t('transfer.haveFile')}
+              onPress={() => close('file')}
+            />
+          </>
+        }
       />
     ));
-    if (isConfirmed) onPickFiles();
+    if (choice === 'scan') openScanner();
+    if (choice === 'file') onPickFiles();
   }
 
   const tile =

@@ -4,6 +4,7 @@ import type { RefineRecord } from './dialects';
 const NOTE_URL = 'http://sn';
 const FOLDER_URL = 'http://group';
 const EMPTY_URL = 'http://';
+const PEM_HEADER_NAMES = new Set(['Proc-Type', 'DEK-Info']);
 
 const RECORD_KINDS_BY_NOTE_TYPE = new Map<string, Pick<SourceRecord, 'type' | 'documentType'>>([
   ['Credit Card', { type: 'card' }],
@@ -45,8 +46,9 @@ function parseTypedNote(text: string): Pick<SourceRecord, 'type' | 'documentType
     const value = line.slice(separatorIndex + 1);
     const previousField = fields.at(-1);
     const isEmptyDate = /date|birthday/i.test(name) && /^,+$/.test(value);
-    // A private key spans several lines.
-    if (separatorIndex === -1 && previousField) previousField.value += `\n${line}`;
+    // A private key spans several lines, and its PEM headers contain colons.
+    const isContinuation = separatorIndex === -1 || PEM_HEADER_NAMES.has(name);
+    if (isContinuation && previousField) previousField.value += `\n${line}`;
     else if (name !== 'Language' && !isEmptyDate) fields.push(...createField(name, value, roles.get(name)));
   }
   return { ...kind, fields, notes: notesMatch ? text.slice(notesMatch.index + notesMatch[0].length) : '' };

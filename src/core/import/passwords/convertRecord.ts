@@ -1,15 +1,9 @@
 import { detectCardBrand, normalizeCardNumber } from '../../entries/cardNumber';
 import { type CustomField, DOCUMENT_TYPES } from '../../entries/entry';
 import type { ImportedItem } from '../importedItem';
-import {
-  createCard,
-  createIdentity,
-  createLogin,
-  createNote,
-  createTextDocument,
-  createUnsupported,
-} from '../itemBuilders';
+import { createCard, createIdentity, createLogin, createNote, createUnsupported } from '../itemBuilders';
 import { readOtpField } from '../otpField';
+import { createFieldDocument } from './fieldDocument';
 import type { FieldRole, SourceField, SourceRecord } from './sourceRecord';
 import { parseCalendarDate, parseCardExpiry, parseMonth, parseYear } from './sourceValues';
 
@@ -129,15 +123,9 @@ function convertIdentity(record: SourceRecord, pool: FieldPool): ImportedItem {
 
 function convertNote(record: SourceRecord): ImportedItem {
   const { title, notes, categoryName, isFavorite, createdAt, updatedAt } = getCommonFields(record);
-  const formatFields = (isHidden: boolean) =>
-    record.fields
-      .filter((field) => field.isHidden === isHidden)
-      .map(({ name, value }) => (name ? `${name}: ${value}` : value));
-  // The notes list shows the start of the text, so hidden values come last.
-  const lines = [notes, ...formatFields(false), ...formatFields(true)];
   return createNote({
     title,
-    document: createTextDocument(lines.filter(Boolean).join('\n')),
+    document: createFieldDocument(notes, record.fields),
     folderName: categoryName,
     isPinned: isFavorite,
     isConverted: record.type === 'other',

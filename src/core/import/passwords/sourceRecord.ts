@@ -61,7 +61,8 @@ const SECRET_ROLES: ReadonlySet<FieldRole | undefined> = new Set<FieldRole>([
   'licenceNumber',
   'socialSecurityNumber',
 ]);
-const SECRET_NAME_PATTERN = /pass(word|phrase|code)|secret|private|\bpin\b|\bcv[cv]\b|account number|iban/i;
+const SECRET_NAME_PATTERN =
+  /pass(word|phrase|code)|secret|private|\bpin\b|\bcv[cv]\b|account number|iban|licen[cs]e key|api key|token|security code/i;
 
 /** Returns no field for an empty value, so that unused columns do not become custom fields. */
 export function createField(name: string, value: string, role?: FieldRole): SourceField[] {

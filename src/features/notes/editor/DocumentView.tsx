@@ -17,6 +17,7 @@ const MARK_STYLES: Record<NonNullable<RichTextNode['marks']>[number]['type'], Te
   underline: { textDecorationLine: 'underline' },
   strike: { textDecorationLine: 'line-through' },
   code: { fontFamily: fontFamilies.monospace },
+  hidden: { fontFamily: fontFamilies.monospace },
   link: { textDecorationLine: 'underline' },
 };
 

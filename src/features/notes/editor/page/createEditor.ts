@@ -39,6 +39,15 @@ const InlineCode = Mark.create({
   renderHTML: () => ['code', 0],
 });
 
+/** Keeps an imported secret out of the notes list and search, also after it is edited. */
+const HiddenText = Mark.create({
+  name: 'hidden',
+  clearable: false,
+  keepOnSplit: false,
+  parseHTML: () => [{ tag: 'span[data-hidden]' }],
+  renderHTML: () => ['span', { 'data-hidden': '' }, 0],
+});
+
 function getDepth(node: Node): number {
   return node.isTextblock
     ? 1
@@ -86,6 +95,7 @@ export function createEditor(container: HTMLElement, documentJson: string, getPr
     StarterKit.configure({ code: false, link: false, trailingNode: false, dropcursor: false }),
     InertLink,
     InlineCode,
+    HiddenText,
     TaskList,
     TaskItem.configure({
       nested: true,

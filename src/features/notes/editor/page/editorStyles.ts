@@ -30,7 +30,7 @@ export function createStyleSheet(colors: Record<ColorName, string>, fontScale: n
 .note-editor blockquote { padding-inline-start: ${spacing.md}px; border-inline-start: 3px solid ${colors.border};
   color: ${colors.textMuted}; }
 .note-editor hr { border: 0; border-top: 1px solid ${colors.border}; }
-.note-editor code { font-family: ${fontFamilies.monospace}, monospace; font-size: 0.9em; padding: 1px 4px;
+.note-editor :is(code, [data-hidden]) { font-family: ${fontFamilies.monospace}, monospace; font-size: 0.9em; padding: 1px 4px;
   border-radius: 6px; background: ${colors.surfaceMuted}; }
 .note-editor pre { padding: ${spacing.md}px; border-radius: ${radius.tile}px; background: ${colors.surfaceMuted}; }
 .note-editor pre code { padding: 0; }
