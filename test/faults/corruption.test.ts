@@ -6,6 +6,7 @@ import { WrongPasswordError } from '../../src/core/crypto/passwordKeys';
 import { DecryptionError } from '../../src/core/crypto/secretKey';
 import { SEGMENT_PLAINTEXT_LENGTH } from '../../src/core/crypto/segmentedEncryption';
 import { CategoryService } from '../../src/core/entries/categoryService';
+import { entryType } from '../../src/core/entries/entry';
 import { IntegrityService } from '../../src/core/integrity/integrityService';
 import { FolderService } from '../../src/core/notes/folderService';
 import { ENTITY_TYPES } from '../../src/core/storage/entityTypes';
@@ -125,6 +126,15 @@ describe.each(ROW_CORRUPTIONS)('a record with %s', (_, createStatement) => {
         expect(await readWholeNote(app, 'locked')).toEqual(intactContents.notesById.locked);
       },
     ));
+});
+
+test('a damaged item in a selection is reported, and the others move to the trash', async () => {
+  const disk = await createChangedDisk(setRecordCiphertext({ id: 'card' }, new Uint8Array(64)));
+  await withUnlockedApp(disk, async (app) => {
+    const pendingMove = app.getService(TrashService).moveToTrash('entry', ['card', 'login']);
+    await expect(pendingMove).rejects.toThrow(DamagedRecordError);
+    expect(app.store.getSummary(entryType, 'login').deletedAt).toBe(app.currentTimeMs);
+  });
 });
 
 test('two swapped records are named, and everything else opens', () =>

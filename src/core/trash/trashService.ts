@@ -7,7 +7,7 @@ import { noteType, noteVersionType } from '../notes/note';
 import { otpAccountType } from '../otp/otpAccount';
 import type { Ports } from '../ports';
 import type { UnlockedVault } from '../session/unlockedVault';
-import { ignoreDamage } from '../storage/errors';
+import { DamagedRecordError, ignoreDamage } from '../storage/errors';
 import { getNextUpdatedAt, type RecordType } from '../storage/recordType';
 import { defineSetting, getSetting, putSetting } from '../storage/settings';
 import type { Transaction } from '../storage/transaction';
@@ -81,17 +81,26 @@ export class TrashService {
     });
   }
 
-  private setDeletedAt(kind: TrashKind, ids: readonly string[], deletedAt: number | null): Promise<void> {
+  /** Changes every intact item, then throws `DamagedRecordError` if one was damaged. */
+  private async setDeletedAt(
+    kind: TrashKind,
+    ids: readonly string[],
+    deletedAt: number | null,
+  ): Promise<void> {
     const currentTimeMs = this.ports.clock.getCurrentTimeMs();
-    return this.vault.store.transact(async (transaction) => {
+    let damagedId: string | undefined;
+    await this.vault.store.transact(async (transaction) => {
       for (const id of ids) {
-        await transaction.updateRecord(TYPE_BY_KIND[kind], id, (record) => ({
-          ...record,
-          deletedAt,
-          updatedAt: getNextUpdatedAt(record, currentTimeMs),
-        }));
+        const record = await transaction.getRecord(TYPE_BY_KIND[kind], id).catch(ignoreDamage);
+        if (record) {
+          const updatedAt = getNextUpdatedAt(record, currentTimeMs);
+          transaction.putRecord(TYPE_BY_KIND[kind], { ...record, deletedAt, updatedAt });
+        } else {
+          damagedId = id;
+        }
       }
     });
+    if (damagedId) throw new DamagedRecordError(kind, damagedId);
   }
 
   private async stagePurge(transaction: Transaction, kind: TrashKind, ids: readonly string[]): Promise<void> {
