@@ -113,7 +113,7 @@ async function importFiles() {
   await imports.commitItems(newItems, { getCategoryName: ({ id }) => id });
 }
 
-async function useBackups() {
+async function exerciseBackups() {
   const automaticBackup = app.getService(AutomaticBackup);
   await automaticBackup.turnOn(await automaticBackup.pickDirectory(), PASSWORD);
   expect(await automaticBackup.runNow()).toBe('complete');
@@ -138,8 +138,15 @@ beforeEach(async () => {
       interceptWrites(ports, (methodName, args) => holdsMarker(args) && leakingWrites.push(methodName)),
   });
   await app.session.credentials.enableBiometric(await app.session.createVault(PASSWORD), 'prompt');
-  for (const useFeature of [saveEntries, saveNotes, saveAccount, saveTask, importFiles, useBackups]) {
-    await useFeature();
+  for (const exerciseFeature of [
+    saveEntries,
+    saveNotes,
+    saveAccount,
+    saveTask,
+    importFiles,
+    exerciseBackups,
+  ]) {
+    await exerciseFeature();
   }
 });
 
