@@ -16,14 +16,14 @@ function decodeUtf16(bytes: Bytes, isLittleEndian: boolean): string | null {
   return text;
 }
 
-function decodeValidUtf8(bytes: Bytes, codec: ByteCodec): string | null {
+/** Returns null for invalid UTF-8, at which the phone's decoder stops silently and others insert U+FFFD. */
+export function decodeValidUtf8(bytes: Bytes, codec: ByteCodec): string | null {
   const text = codec.decodeUtf8(bytes);
-  if (!text.includes('\uFFFD')) return text;
-  // A file may contain U+FFFD itself; only then does encoding reproduce the input.
   const encodedBytes = encodeUtf8(text);
-  const isEqual =
-    encodedBytes.length === bytes.length && encodedBytes.every((byte, index) => byte === bytes[index]);
-  return isEqual ? text : null;
+  if (encodedBytes.length !== bytes.length) return null;
+  // A file may contain U+FFFD itself; only then does encoding reproduce the input.
+  const isValid = !text.includes('\uFFFD') || encodedBytes.every((byte, index) => byte === bytes[index]);
+  return isValid ? text : null;
 }
 
 /** Decodes UTF-8, or UTF-16 with a byte order mark. Returns null for binary data and other encodings. */

@@ -1,8 +1,9 @@
-import { type UnzipFileFilter, unzipSync, ZipPassThrough } from 'fflate';
+import { strFromU8, type UnzipFileFilter, unzipSync, ZipPassThrough } from 'fflate';
 
 import type { ByteCodec, Bytes } from '../ports/crypto';
 import { ImportError } from './importError';
 import { assertWithinLimit } from './limits';
+import { decodeValidUtf8 } from './textDecoding';
 
 const BATCH_SIZE_BYTES = 1024 * 1024;
 const LOCAL_HEADER_FLAGS_OFFSET = 6;
@@ -45,6 +46,11 @@ function computeChecksum(bytes: Bytes): number {
   return writer.crc | 0;
 }
 
+/** Windows writes names in a code page. Reading those as Latin-1 keeps them distinct, with their extension. */
+function decodeFileName(bytes: Bytes, codec: ByteCodec): string {
+  return decodeValidUtf8(bytes, codec) ?? strFromU8(bytes, true);
+}
+
 /** Lists the files of a zip archive without inflating them. */
 export function listZipEntries(bytes: Bytes, codec: ByteCodec): ZipEntry[] {
   if (bytes[2] === 3 && (bytes[LOCAL_HEADER_FLAGS_OFFSET] ?? 0) & 1) {
@@ -53,7 +59,7 @@ export function listZipEntries(bytes: Bytes, codec: ByteCodec): ZipEntry[] {
 
   function unzipFiles(filter: UnzipFileFilter) {
     try {
-      return unzipSync(bytes, { filter, filenameDecoder: (name) => codec.decodeUtf8(name as Bytes) });
+      return unzipSync(bytes, { filter, filenameDecoder: (name) => decodeFileName(name as Bytes, codec) });
     } catch (error) {
       throw error instanceof ImportError ? error : new ImportError('damaged', 'the zip file is invalid');
     }

@@ -4,7 +4,7 @@ import { entityFields, type RecordType } from '../storage/recordType';
 
 export const MAX_FOLDER_NAME_LENGTH = 40;
 
-export const folderSchema = z.object({
+const folderSchema = z.object({
   ...entityFields,
   name: z.string().min(1).max(MAX_FOLDER_NAME_LENGTH),
   sortOrder: z.number(),

@@ -1,16 +1,16 @@
-import { createNote, putRecords } from '../../../test/records';
-import { createTestVault } from '../../../test/testVault';
+import { createFolder, createNote, putRecords } from '../../../test/records';
+import { createTestVault, executeSql } from '../../../test/testVault';
 import { InvalidRecordError } from '../storage/errors';
 import { sortBySortOrder } from '../storage/sortOrder';
 import { folderType } from './folder';
 import { FolderService } from './folderService';
 import { noteType } from './note';
 
-let store, folders;
+let ports, store, folders;
 beforeEach(async () => {
-  const { vault } = await createTestVault();
-  store = vault.store;
-  folders = vault.getService(FolderService);
+  const context = await createTestVault();
+  ({ ports, store } = context);
+  folders = context.vault.getService(FolderService);
 });
 
 const getNames = () => sortBySortOrder(store.getSummaries(folderType)).map(({ name }) => name);
@@ -34,6 +34,16 @@ test('reorders folders', async () => {
   const ids = [await folders.createFolder('Work'), await folders.createFolder('Home')];
   await folders.moveFolder(ids[1], 0);
   expect(getNames()).toEqual(['Home', 'Work']);
+});
+
+test('renumbers folders of equal order around a damaged one', async () => {
+  const records = ['a', 'b', 'c'].map((id, createdAt) =>
+    createFolder({ id, name: id, sortOrder: 0, createdAt }),
+  );
+  await putRecords(store, folderType, records);
+  await executeSql(ports, "UPDATE records SET ciphertext = zeroblob(64) WHERE id = 'a'");
+  await folders.moveFolder('c', 1);
+  expect(getNames().slice(-2)).toEqual(['c', 'b']);
 });
 
 test('deleting a folder moves only its notes, trashed ones included, to no folder', async () => {

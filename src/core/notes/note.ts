@@ -10,7 +10,7 @@ export const MAX_NOTE_TITLE_LENGTH = 500;
 const SNIPPET_LENGTH = 140;
 
 /** An attachment record id and the Base64 key of its file. */
-export const attachmentReferenceSchema = z.object({ attachmentId: idSchema, key: z.base64() });
+const attachmentReferenceSchema = z.object({ attachmentId: idSchema, key: z.base64() });
 
 export const noteMediaSchema = attachmentReferenceSchema.extend({
   kind: z.enum(['image', 'video']),
@@ -42,7 +42,7 @@ const noteLockSchema = z.discriminatedUnion('mode', [
   }),
 ]);
 
-export const noteSchema = z
+const noteSchema = z
   .object({
     ...trashableEntityFields,
     title: z.string(),
@@ -54,7 +54,7 @@ export const noteSchema = z
   })
   .refine((note) => (note.lock.mode === 'none') === 'content' in note.body, { path: ['body'] });
 
-export const noteVersionSchema = z.object({
+const noteVersionSchema = z.object({
   ...entityFields,
   noteId: idSchema,
   title: z.string(),

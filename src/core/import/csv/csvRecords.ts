@@ -69,14 +69,19 @@ function isRepeatedHeader({ cells }: CsvRow, columns: readonly CsvColumn[]): boo
   );
 }
 
-export function readCsvItems(
+export async function readCsvItems(
   text: string,
   layout: CsvLayout,
   yieldIfDue: YieldIfDue,
 ): Promise<ImportedItem[]> {
   const { dialect, delimiter, headerLineNumber, columns } = layout;
   const indexesByHeader = new Map(columns.map(({ normalizedHeader }, index) => [normalizedHeader, index]));
-  const rows = readRows(dialect.normalizeEscapes?.(text) ?? text, delimiter, headerLineNumber);
+  const rows = await readRows(
+    dialect.normalizeEscapes?.(text) ?? text,
+    delimiter,
+    headerLineNumber,
+    yieldIfDue,
+  );
 
   return collectItems(rows, yieldIfDue, (row) => {
     if (isRepeatedHeader(row, columns)) return [];

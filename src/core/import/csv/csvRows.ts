@@ -1,10 +1,12 @@
 import Papa from 'papaparse';
 
+import type { YieldIfDue } from '../../async/timeSlicing';
 import { ImportError } from '../importError';
 import { assertWithinLimit } from '../limits';
 
 export const DELIMITERS = [',', ';', '\t', '|'];
 
+const BATCH_ROW_COUNT = 500;
 const SAMPLE_LENGTH = 64 * 1024;
 const SAMPLE_ROW_COUNT = 20;
 
@@ -28,45 +30,66 @@ function removeTrailingCarriageReturns(text: string): string {
   return text.slice(0, length);
 }
 
-/** Calls `visitRow` for each row that is not blank. Line endings may be mixed; quoted cells stay exact. */
-function visitRows(text: string, delimiter: string, visitRow: (row: ParsedRow) => void): void {
+/** Yields the rows that are not blank, in batches. Line endings may be mixed; quoted cells stay exact. */
+function* parseBatches(text: string, delimiter: string): Generator<ParsedRow[]> {
   const newline = /^[^\r\n]*\r+[^\r\n]/.test(text) ? '\r' : '\n';
   let offset = 0;
   let lineNumber = 1;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline,
-    fastMode: false,
-    step({ data: cells, errors, meta }) {
-      const source = text.slice(offset, meta.cursor);
-      const lastCell = cells.at(-1) ?? '';
-      const isLastCellUnquoted = `${delimiter}${source}`.endsWith(`${delimiter}${lastCell}${newline}`);
-      if (isLastCellUnquoted) cells[cells.length - 1] = removeTrailingCarriageReturns(lastCell);
+  while (offset < text.length) {
+    const batch: ParsedRow[] = [];
+    // Papa Parse drops a leading byte order mark without counting it in `meta.cursor`.
+    const batchOffset = offset + Number(text[offset] === Papa.BYTE_ORDER_MARK);
+    const batchText = text.slice(offset);
+    offset = batchOffset;
+    Papa.parse<string[]>(batchText, {
+      delimiter,
+      newline,
+      fastMode: false,
+      step({ data: cells, errors, meta }, parser) {
+        const source = text.slice(offset, batchOffset + meta.cursor);
+        const lastCell = cells.at(-1) ?? '';
+        const isLastCellUnquoted = `${delimiter}${source}`.endsWith(`${delimiter}${lastCell}${newline}`);
+        if (isLastCellUnquoted) cells[cells.length - 1] = removeTrailingCarriageReturns(lastCell);
 
-      const row = { cells, lineNumber, hasQuoteError: errors.length > 0 };
-      if (countFilledCells(row) > 0) visitRow(row);
-      offset = meta.cursor;
-      lineNumber += source.split(newline).length - 1;
-    },
-  });
+        const row = { cells, lineNumber, hasQuoteError: errors.length > 0 };
+        if (countFilledCells(row) > 0) batch.push(row);
+        offset += source.length;
+        lineNumber += source.split(newline).length - 1;
+        if (batch.length === BATCH_ROW_COUNT) parser.abort();
+      },
+    });
+    yield batch;
+    if (batch.length < BATCH_ROW_COUNT) return;
+  }
 }
 
 /** The first rows, for detection. Never throws. */
 export function readSampleRows(text: string, delimiter: string): CsvRow[] {
-  const rows: CsvRow[] = [];
-  visitRows(text.slice(0, SAMPLE_LENGTH), delimiter, (row) => rows.push(row));
+  const [rows = []] = parseBatches(text.slice(0, SAMPLE_LENGTH), delimiter);
   return rows.slice(0, SAMPLE_ROW_COUNT);
 }
 
 /** Returns the rows that start after line `lastSkippedLineNumber`. */
-export function readRows(text: string, delimiter: string, lastSkippedLineNumber: number): CsvRow[] {
+export async function readRows(
+  text: string,
+  delimiter: string,
+  lastSkippedLineNumber: number,
+  yieldIfDue: YieldIfDue,
+): Promise<CsvRow[]> {
   const rows: CsvRow[] = [];
-  visitRows(text, delimiter, ({ hasQuoteError, ...row }) => {
-    if (hasQuoteError) {
-      throw new ImportError('unbalancedQuotes', `malformed quotes on line ${row.lineNumber}`, row.lineNumber);
+  for (const batch of parseBatches(text, delimiter)) {
+    for (const { hasQuoteError, ...row } of batch) {
+      if (hasQuoteError) {
+        throw new ImportError(
+          'unbalancedQuotes',
+          `malformed quotes on line ${row.lineNumber}`,
+          row.lineNumber,
+        );
+      }
+      if (row.lineNumber > lastSkippedLineNumber) rows.push(row);
     }
-    if (row.lineNumber > lastSkippedLineNumber) rows.push(row);
     assertWithinLimit('itemCount', rows.length);
-  });
+    await yieldIfDue();
+  }
   return rows;
 }
