@@ -123,7 +123,8 @@ export function NoteEditor({ session }: { session: NoteSession }) {
 
   return (
     <>
-      <View aria-hidden={viewedMedia !== undefined} style={styles.fill}>
+      {/* Without `collapsable`, toggling `aria-hidden` would flatten this view and reparent the WebView. */}
+      <View collapsable={false} aria-hidden={viewedMedia !== undefined} style={styles.fill}>
         <Screen header={header} isScrollable={false}>
           {isTyping ? (
             <View style={styles.compactHeading}>

@@ -55,7 +55,7 @@ function BiometricGate({ note, onRelease }: NoteGateProps) {
   const [isStale, setIsStale] = useState(false);
   useEffect(() => () => locks.discardKeystoreKey(), [locks]);
 
-  async function authenticate(promptMessage: string) {
+  async function openWithBiometric(promptMessage: string) {
     try {
       await onRelease(await locks.releaseKeyWithBiometric(note.id, promptMessage));
     } catch (error) {
@@ -81,7 +81,7 @@ function BiometricGate({ note, onRelease }: NoteGateProps) {
             message={t('notes.gate.staleMessage', { sensor: sensorName })}
           />
         ) : (
-          <BiometricButton promptsAutomatically={isFocused} onAuthenticate={authenticate} />
+          <BiometricButton promptsAutomatically={isFocused} onAuthenticate={openWithBiometric} />
         )
       }
     >

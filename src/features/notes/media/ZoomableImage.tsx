@@ -69,14 +69,13 @@ export function ZoomableImage({ uri, onError }: { uri: string; onError: () => vo
         }
         style={styles.viewport}
       >
-        <Animated.View style={[styles.image, zoomStyle]}>
+        <Animated.View style={[styles.content, zoomStyle]}>
           <Image
             accessible
             accessibilityLabel={t('notes.media.image')}
             source={{ uri }}
             cachePolicy="none"
             contentFit="contain"
-            allowDownscaling={false}
             onError={onError}
             style={styles.image}
           />
@@ -88,5 +87,7 @@ export function ZoomableImage({ uri, onError }: { uri: string; onError: () => vo
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
-  image: { flex: 1, pointerEvents: 'none' },
+  content: { flex: 1, pointerEvents: 'none' },
+  // expo-image decodes at the layout size, so twice the viewport keeps a zoomed photo sharp.
+  image: { position: 'absolute', inset: '-50%', transform: [{ scale: 0.5 }], pointerEvents: 'none' },
 });
