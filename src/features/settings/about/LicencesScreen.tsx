@@ -14,9 +14,9 @@ import { NavigationHeader } from '../../shell/headers';
 import { useErrorReporter } from '../../shell/useAction';
 
 interface LicensedPackage {
-  /** The package name. */
+  /** The name of the package or native library. */
   id: string;
-  /** An SPDX expression. */
+  /** The name of the licence. */
   licence: string;
   paragraphIndexes: number[];
 }
