@@ -1,20 +1,15 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AccountService } from '../../core/otp/accountService';
-import type { OtpAccountSummary } from '../../core/otp/otpAccount';
 import { confirmAction } from '../../ui/dialogs';
 import { IconButton } from '../../ui/IconButton';
 import { ReorderList } from '../../ui/ReorderList';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { usePorts } from '../shell/appContext';
+import { useReorder } from '../organize/useReorder';
 import { NavigationHeader } from '../shell/headers';
 import { useAction } from '../shell/useAction';
 import { useService } from '../shell/vaultHooks';
@@ -25,15 +20,12 @@ import { useActiveAccounts } from './useActiveAccounts';
 
 function ReorderContent() {
   const { t } = useTranslation();
-  const { system } = usePorts();
   const service = useService(AccountService);
   const accounts = useActiveAccounts();
   const { showAccountMenu } = useAccountActions();
-
-  const [moveAccount] = useAction(async (accountId: string, targetIndex: number) => {
-    await service.moveAccount(accountId, targetIndex);
-    system.playHaptic('selection');
-  });
+  const { moveItem, createMoveActions } = useReorder(accounts.length, (id, targetIndex) =>
+    service.moveAccount(id, targetIndex),
+  );
 
   const [sortByName] = useAction(async () => {
     const label = t('authenticator.reorder.sortByName');
@@ -41,31 +33,6 @@ function ReorderContent() {
     if (await confirmAction({ title: label, message, confirmLabel: label }))
       await service.sortAccountsByName();
   });
-
-  function showRowMenu(account: OtpAccountSummary, index: number) {
-    const lastIndex = accounts.length - 1;
-    const moves = [
-      { icon: ArrowUpToLine, name: 'moveToTop', targetIndex: 0, isAvailable: index > 1 },
-      { icon: ArrowUp, name: 'moveUp', targetIndex: index - 1, isAvailable: index > 0 },
-      { icon: ArrowDown, name: 'moveDown', targetIndex: index + 1, isAvailable: index < lastIndex },
-      {
-        icon: ArrowDownToLine,
-        name: 'moveToBottom',
-        targetIndex: lastIndex,
-        isAvailable: index < lastIndex - 1,
-      },
-    ] as const;
-    showAccountMenu(
-      account,
-      moves
-        .filter(({ isAvailable }) => isAvailable)
-        .map(({ icon, name, targetIndex }) => ({
-          icon,
-          title: t(`authenticator.reorder.${name}`),
-          onPress: () => moveAccount(account.id, targetIndex),
-        })),
-    );
-  }
 
   return (
     <Screen
@@ -86,9 +53,13 @@ function ReorderContent() {
       </Text>
       <ReorderList
         items={accounts}
-        onMove={moveAccount}
+        onMove={moveItem}
         renderRow={(account, index, handle) => (
-          <AccountItemRow account={account} onPress={() => showRowMenu(account, index)} action={handle} />
+          <AccountItemRow
+            account={account}
+            onPress={() => showAccountMenu(account, createMoveActions(account.id, index))}
+            action={handle}
+          />
         )}
       />
     </Screen>
