@@ -7,6 +7,7 @@ import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { SectionHeader } from './SectionHeader';
 import { useTheme } from './theme';
 import { radius, spacing } from './tokens';
+import { useScrollReset } from './useScrollReset';
 
 export interface ListSection<TItem> {
   key: string;
@@ -41,6 +42,8 @@ interface SectionedListProps<TItem> {
   dividerInset?: DividerInset;
   header?: ReactElement | null;
   footer?: ReactElement | null;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
 }
 
 /** A virtualized list that draws each non-empty section as one card. */
@@ -50,9 +53,11 @@ export function SectionedList<TItem extends { id: string }>({
   dividerInset = 'tile',
   header,
   footer,
+  scrollResetKey,
 }: SectionedListProps<TItem>) {
   const { colors } = useTheme();
   const cells = useMemo(() => createCells(sections), [sections]);
+  const listRef = useScrollReset<Cell<TItem>>(scrollResetKey);
 
   function renderCell({ item: { section, itemIndex } }: { item: Cell<TItem> }) {
     const item = section.items[itemIndex];
@@ -82,6 +87,7 @@ export function SectionedList<TItem extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={cells}
       renderItem={renderCell}
       keyExtractor={({ section, itemIndex }) => `${section.key}/${section.items[itemIndex]?.id ?? ''}`}

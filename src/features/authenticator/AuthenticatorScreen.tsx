@@ -23,6 +23,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { spacing } from '../../ui/tokens';
+import { useScrollReset } from '../../ui/useScrollReset';
 import { NoSearchResults, WidenSearchRow } from '../search/WidenSearch';
 import { TabHeader } from '../shell/headers';
 import { CodeCard } from './CodeCard';
@@ -74,6 +75,7 @@ function AccountList({ accounts }: { accounts: readonly OtpAccountSummary[] }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const listRef = useScrollReset<OtpAccountSummary>(deferredQuery);
   const matches = useMemo(
     () => filterByTerms(accounts, parseSearchTerms(deferredQuery)),
     [accounts, deferredQuery],
@@ -87,8 +89,7 @@ function AccountList({ accounts }: { accounts: readonly OtpAccountSummary[] }) {
         <NoSearchResults query={query} />
       ) : (
         <FlashList
-          // Starting or ending a search resets the scroll position.
-          key={deferredQuery.trim() === '' ? 'all' : 'results'}
+          ref={listRef}
           data={matches}
           renderItem={renderAccount}
           keyExtractor={({ id }) => id}

@@ -96,8 +96,7 @@ export function PasswordsScreen() {
         <NoSearchResults query={query} />
       ) : (
         <SectionedList
-          // Starting or ending a search resets the scroll position.
-          key={isSearching ? 'results' : 'all'}
+          scrollResetKey={deferredQuery}
           sections={sections}
           renderItem={renderEntry}
           header={

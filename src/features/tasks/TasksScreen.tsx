@@ -84,8 +84,7 @@ function TaskList({ tasks }: { tasks: readonly TaskSummary[] }) {
       </View>
       {sections.some(({ items }) => items.length > 0) ? (
         <SectionedList
-          // Starting or ending a search resets the scroll position.
-          key={deferredQuery.trim() === '' ? 'all' : 'results'}
+          scrollResetKey={deferredQuery}
           sections={sections}
           dividerInset="icon"
           header={header}
