@@ -186,6 +186,13 @@ describe('form', () => {
     expect((await store.getRecord(entryType, login.id)).customFields).toEqual([customFields[1]]);
   });
 
+  test('the account picker marks the linked account', async () => {
+    const login = createLogin({ otpAccountId: 'account' });
+    await renderWithEntry(login, `/entries/edit?id=${login.id}`);
+    await pressControl(/^One-time code/);
+    expect(await screen.findByRole('radio', { name: 'Example' })).toBeChecked();
+  });
+
   test('an edit restored after a lock is saved', async () => {
     const login = createLogin();
     const { session } = await renderWithEntry(login);
@@ -231,6 +238,12 @@ describe('generator', () => {
     await pressControl('Recently copied');
     await pressControl(/^Show Copied/);
     expect(screen.getByText(password)).toBeOnTheScreen();
+  });
+
+  test('an empty history says so', async () => {
+    await openGenerator();
+    await pressControl('Recently copied');
+    expect(await screen.findByText('Nothing copied yet')).toBeOnTheScreen();
   });
 
   test('the options are remembered', async () => {
