@@ -5,6 +5,7 @@ import {
 } from '../../../test/fixtures/passwordExports';
 import { createTestVault } from '../../../test/testVault';
 import { encodeUtf8 } from '../crypto/bytes';
+import { formatInlineContent } from '../export/markdownInline';
 import { noteType } from '../notes/note';
 import { NoteSearch } from '../notes/noteSearch';
 import { getPlainText } from '../notes/richText';
@@ -43,6 +44,11 @@ describe.each(Object.entries(TEXTS_BY_FILE_NAME))('the hidden value of %s', (nam
   test('is kept in the note', async () => {
     const { body } = await store.getRecord(noteType, notes[0].id);
     expect(getPlainText(body.content.document)).toContain(SECRET);
+  });
+
+  test('is kept in a Markdown export', async () => {
+    const { body } = await store.getRecord(noteType, notes[0].id);
+    expect(formatInlineContent(body.content.document.content.at(-1))).toContain(SECRET);
   });
 
   test('is masked in the snippet', () => {

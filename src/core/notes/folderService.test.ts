@@ -1,5 +1,5 @@
 import { createFolder, createNote, putRecords } from '../../../test/records';
-import { createTestVault, executeSql } from '../../../test/testVault';
+import { createTestVault, executeSql, restartTestVault } from '../../../test/testVault';
 import { InvalidRecordError } from '../storage/errors';
 import { sortBySortOrder } from '../storage/sortOrder';
 import { folderType } from './folder';
@@ -42,7 +42,10 @@ test('renumbers folders of equal order around a damaged one', async () => {
   );
   await putRecords(store, folderType, records);
   await executeSql(ports, "UPDATE records SET ciphertext = zeroblob(64) WHERE id = 'a'");
-  await folders.moveFolder('c', 1);
+  const restarted = await restartTestVault(ports);
+  store = restarted.store;
+  await restarted.vault.getService(FolderService).moveFolder('c', 1);
+  expect(store.getDamagedRecords()).toMatchObject([{ id: 'a' }]);
   expect(getNames().slice(-2)).toEqual(['c', 'b']);
 });
 

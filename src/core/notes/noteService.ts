@@ -4,7 +4,7 @@ import { createId } from '../crypto/ids';
 import { DecryptionError } from '../crypto/secretKey';
 import type { Ports } from '../ports';
 import type { UnlockedVault } from '../session/unlockedVault';
-import { DamagedRecordError } from '../storage/errors';
+import { DamagedRecordError, ignoreDamage } from '../storage/errors';
 import { getNextUpdatedAt } from '../storage/recordType';
 import type { Transaction } from '../storage/transaction';
 import { type Note, type NoteContent, noteType, type NoteVersion, noteVersionType } from './note';
@@ -66,20 +66,24 @@ export class NoteService {
     });
   }
 
-  /** Needs no note key. */
-  updateProperties(noteIds: readonly string[], properties: Partial<NoteProperties>): Promise<void> {
-    return this.vault.store.transact(async (transaction) => {
+  /** Needs no note key. Updates the intact notes, then throws `DamagedRecordError` if one was damaged. */
+  async updateProperties(noteIds: readonly string[], properties: Partial<NoteProperties>): Promise<void> {
+    let damagedId: string | undefined;
+    await this.vault.store.transact(async (transaction) => {
       const currentTimeMs = this.ports.clock.getCurrentTimeMs();
       const yieldIfDue = createYielder();
       for (const noteId of noteIds) {
-        await transaction.updateRecord(noteType, noteId, (note) => ({
-          ...note,
-          ...properties,
-          updatedAt: getNextUpdatedAt(note, currentTimeMs),
-        }));
+        const note = await transaction.getRecord(noteType, noteId).catch(ignoreDamage);
+        if (note) {
+          const updatedAt = getNextUpdatedAt(note, currentTimeMs);
+          transaction.putRecord(noteType, { ...note, ...properties, updatedAt });
+        } else {
+          damagedId = noteId;
+        }
         await yieldIfDue();
       }
     });
+    if (damagedId) throw new DamagedRecordError(noteType.name, damagedId);
   }
 
   /** Newest first. `createdAt` is when the note last changed before it was replaced. */

@@ -106,3 +106,8 @@ describe('without a recognised header', () => {
     );
   });
 });
+
+test('lists a row without content by its line number', async () => {
+  const items = await parseTable('folder,name,password\nWork,Lab,pw\nTotal,,\n');
+  expect(items).toMatchObject([{ title: 'Lab' }, { kind: 'unsupported', title: '#3' }]);
+});

@@ -56,6 +56,11 @@ function isMisaligned({ cells }: CsvRow, { columns, delimiter }: CsvLayout): boo
   );
 }
 
+/** A stray row, such as a spreadsheet's total, fills only columns that file or describe an item. */
+function isBlankRecord({ title, notes, fields }: SourceRecord): boolean {
+  return title.trim() === '' && notes.trim() === '' && fields.length === 0;
+}
+
 /** Only a first column is certain not to hold part of a shifted password. */
 function describeRow({ cells, lineNumber }: CsvRow, columns: readonly CsvColumn[]): string {
   const name = columns[0]?.role === 'title' || columns[0]?.role === 'url' ? cells[0] : '';
@@ -90,6 +95,7 @@ export async function readCsvItems(
     const getCell = (header: string) => row.cells[indexesByHeader.get(header) ?? -1] ?? '';
     const result = dialect.refineRecord ? dialect.refineRecord(record, getCell) : record;
     if (result === null) return [];
-    return 'kind' in result ? [result] : convertRecord(result);
+    if ('kind' in result) return [result];
+    return isBlankRecord(result) ? rejectRecord(describeRow(row, columns)) : convertRecord(result);
   });
 }
