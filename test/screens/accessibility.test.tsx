@@ -19,6 +19,9 @@ import {
 import { SHEETS, VAULT_ROUTES } from './routes';
 import { setUpSampleVault } from './sampleVault';
 
+// The test that visits every route also transforms every screen when the Jest cache is empty.
+jest.setTimeout(300_000);
+
 const launchApp = setUpSampleVault();
 
 async function pressControls(...labels) {
