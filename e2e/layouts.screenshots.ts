@@ -5,13 +5,10 @@ import { MASTER_PASSWORD, test } from './app';
 const LONG_TITLE =
   'Donaudampfschifffahrtsgesellschaftskapitän and the rest of a title that is far too long for one line';
 
-/** Looks a key such as `common.back` up in the locale files of `language`. */
+/** Looks a key such as `common.back` up in the locale file of `language`. */
 function createTranslator(language) {
-  return (key) => {
-    const [namespace, ...path] = key.split('.');
-    const texts = JSON.parse(readFileSync(`src/i18n/locales/${language}/${namespace}.json`, 'utf8'));
-    return path.reduce((node, name) => node[name], texts);
-  };
+  const texts = JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, 'utf8'));
+  return (key) => key.split('.').reduce((node, name) => node[name], texts);
 }
 
 const pressRow = (app, title) => app.getText(title).first().click();

@@ -4,7 +4,7 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import type { Language } from './languages';
-import english from './locales/en';
+import english from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -13,15 +13,15 @@ declare module 'i18next' {
 }
 
 const LOCALE_LOADERS: Record<Exclude<Language, 'en'>, () => Promise<{ default: object }>> = {
-  es: () => import('./locales/es'),
-  fr: () => import('./locales/fr'),
-  de: () => import('./locales/de'),
-  'pt-BR': () => import('./locales/pt-BR'),
-  ru: () => import('./locales/ru'),
-  ar: () => import('./locales/ar'),
-  hi: () => import('./locales/hi'),
-  ja: () => import('./locales/ja'),
-  'zh-Hans': () => import('./locales/zh-Hans'),
+  es: () => import('./locales/es.json'),
+  fr: () => import('./locales/fr.json'),
+  de: () => import('./locales/de.json'),
+  'pt-BR': () => import('./locales/pt-BR.json'),
+  ru: () => import('./locales/ru.json'),
+  ar: () => import('./locales/ar.json'),
+  hi: () => import('./locales/hi.json'),
+  ja: () => import('./locales/ja.json'),
+  'zh-Hans': () => import('./locales/zh-Hans.json'),
 };
 
 void i18next.use(initReactI18next).init({

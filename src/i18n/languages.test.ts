@@ -16,7 +16,7 @@ test.each([
 
 test.each(LANGUAGES)('loads the text of %s', async (language) => {
   await changeLanguage(language);
-  expect(t('common.tabs.settings')).toBe(require(`./locales/${language}/common.json`).tabs.settings);
+  expect(t('common.tabs.settings')).toBe(require(`./locales/${language}.json`).common.tabs.settings);
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import { LANGUAGES } from './languages';
-import english from './locales/en';
+import english from './locales/en.json';
 
 const PLURAL_KEY_PATTERN = /^(.+)_(zero|one|two|few|many|other)$/;
 
@@ -10,7 +10,7 @@ function flattenTexts(texts, prefix = '') {
 }
 
 function loadTexts(language, namespace) {
-  return new Map(flattenTexts(require(`./locales/${language}`).default[namespace]));
+  return new Map(flattenTexts(require(`./locales/${language}.json`)[namespace]));
 }
 
 /** Replaces the English plural forms of each key with the CLDR forms of `language`. */

@@ -23,8 +23,8 @@ const LAZY_MODULES = [
   },
   {
     name: 'other languages',
-    pathPattern: /i18n\/locales\/(?!en\/)/,
-    loadModule: () => import('../../src/i18n/locales/de'),
+    pathPattern: /i18n\/locales\/(?!en\.json)/,
+    loadModule: () => import('../../src/i18n/locales/de.json'),
   },
 ];
 
