@@ -1,6 +1,13 @@
+import { aegisImporter } from './codes/aegisImporter';
+import { andOtpImporter } from './codes/andOtpImporter';
+import { otpLinksImporter } from './codes/otpLinksImporter';
+import { twoFasImporter } from './codes/twoFasImporter';
 import { assignedCsvImporter, createCsvArchiveImporter, CSV_IMPORTERS } from './csv/csvImporters';
-import { EXCHANGE_IMPORTERS } from './exchangeImporters';
 import type { Importer } from './importer';
+import { keepassImporter } from './keepass/keepassImporter';
+import { evernoteImporter } from './notes/evernoteImporter';
+import { keepImporter } from './notes/keepImporter';
+import { markdownImporter } from './notes/markdownImporter';
 import { bitwardenImporter } from './passwords/bitwarden';
 import { onePasswordImporter } from './passwords/onePassword';
 import { protonPassImporter } from './passwords/protonPass';
@@ -14,5 +21,13 @@ export const IMPORTERS: readonly Importer[] = [
   createCsvArchiveImporter('safari-zip', /^([^/]+\/)?Passwords\.csv$/),
   ...CSV_IMPORTERS,
   assignedCsvImporter,
-  ...EXCHANGE_IMPORTERS,
+  keepassImporter,
+  aegisImporter,
+  twoFasImporter,
+  andOtpImporter,
+  otpLinksImporter,
+  keepImporter,
+  evernoteImporter,
+  // Last, because it accepts any text file.
+  markdownImporter,
 ];
