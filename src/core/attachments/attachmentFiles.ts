@@ -121,7 +121,9 @@ export class AttachmentFiles {
       }
       // A closed store reports no damage, so a lock during the scan defers the cleanup to the next unlock.
       if (lockSignal.aborted || store.getDamagedRecords().length > 0) return;
+      const yieldIfDue = createYielder();
       for (const fileName of fileNames) {
+        await yieldIfDue();
         if (!referencedNames.has(fileName)) await fileSystem.deleteFile(this.getUri(fileName));
       }
     });
