@@ -1,7 +1,6 @@
-import initSqlJs from 'sql.js';
-
 import { MASTER_PASSWORD, test } from './app';
 import { dragHandle } from './authenticator.driver';
+import { damageRecords } from './database.driver';
 
 function dismissSheet(app) {
   return app
@@ -13,24 +12,6 @@ function dismissSheet(app) {
 async function openSettings(app) {
   await app.loadSampleVault();
   await app.openTab('Settings');
-}
-
-/** Reads the preview's SQLite file from IndexedDB, or replaces it with `newBytes`. */
-function accessDatabaseFile(page, newBytes = undefined) {
-  return page.evaluate(async (bytes) => {
-    const getResult = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const store = (await getResult(indexedDB.open('keyval-store')))
-      .transaction('keyval', 'readwrite')
-      .objectStore('keyval');
-    return getResult(bytes ? store.put(bytes, 'database') : store.get('database'));
-  }, newBytes);
-}
-
-async function damageRecords(page, ids) {
-  const database = new (await initSqlJs()).Database(await accessDatabaseFile(page));
-  for (const id of ids) database.run('UPDATE records SET ciphertext = zeroblob(64) WHERE id = ?', [id]);
-  await accessDatabaseFile(page, database.export());
 }
 
 test('settings', async ({ app }) => {
@@ -61,7 +42,7 @@ test('settings', async ({ app }) => {
   await app.captureScreen('settings-about');
   await app.pressControl('Open-source licences');
   await app.captureScreen('settings-licences');
-  await app.pressControl(/^@babel\/core/);
+  await app.pressControl(/^@babel\/runtime/);
   await app.captureScreen('settings-licence-text');
   await dismissSheet(app);
   await app.pressControl('Back');
