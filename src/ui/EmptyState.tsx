@@ -5,7 +5,7 @@ import type { LucideIcon } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { IconTile, type TileColor } from './Tile';
-import { spacing } from './tokens';
+import { FIXED_DIRECTION_STYLE, spacing } from './tokens';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -23,7 +23,7 @@ export function EmptyState({ icon, color, sideIcons, title, message, children }:
   const { colors } = useTheme();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
-      <View style={styles.illustration}>
+      <View style={[styles.illustration, FIXED_DIRECTION_STYLE]}>
         {sideIcons && (
           <View style={styles.startTile}>
             <IconTile icon={sideIcons[0]} color="yellow" size={64} />
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: 56,
   },
-  illustration: { direction: 'ltr', flexDirection: 'row', alignItems: 'flex-end', marginBottom: spacing.lg },
+  illustration: { flexDirection: 'row', alignItems: 'flex-end', marginBottom: spacing.lg },
   mainTile: { zIndex: 1, padding: 6, borderRadius: 35, marginHorizontal: -10 },
   startTile: { marginBottom: 6, transform: [{ rotate: '-12deg' }] },
   endTile: { marginBottom: 6, transform: [{ rotate: '12deg' }] },

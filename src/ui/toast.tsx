@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { Icon } from './Icon';
+import { useIsSheetOpen } from './sheetStore';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, MOTION_DURATION_MS, radius, spacing } from './tokens';
@@ -96,12 +97,12 @@ function Toast({ message, tone = 'success', action }: ToastProps) {
 export function ToastHost({ bottomClearance }: { bottomClearance: number }) {
   const { toast, toastCount } = useToastState();
   const insets = useSafeAreaInsets();
+  // A sheet fills the bottom of the screen, where the toast would hide its buttons.
+  const isAtTop = useIsSheetOpen();
   if (!toast) return null;
+  const position = isAtTop ? { top: insets.top + spacing.sm } : { bottom: insets.bottom + bottomClearance };
   return (
-    <KeyboardStickyView
-      pointerEvents="box-none"
-      style={[styles.host, { bottom: insets.bottom + bottomClearance }]}
-    >
+    <KeyboardStickyView pointerEvents="box-none" style={[styles.host, position]} enabled={!isAtTop}>
       <Toast key={toastCount} {...toast} />
     </KeyboardStickyView>
   );

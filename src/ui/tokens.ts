@@ -76,6 +76,9 @@ export const MIN_TOUCH_SIZE = 44;
 export const MOTION_DURATION_MS = 200;
 export const FLOATING_SHADOW = '0 6px 16px rgba(0, 0, 0, 0.2)';
 
+/** The style of an illustration that does not mirror in right-to-left languages. */
+export const FIXED_DIRECTION_STYLE = { direction: 'ltr' } as const;
+
 export const fontFamilies = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

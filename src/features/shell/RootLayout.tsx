@@ -18,8 +18,7 @@ const FOOTER_CLEARANCE = 80;
 
 function PositionedToastHost() {
   const segments: string[] = useSegments();
-  const isSheetOpen = useIsSheetOpen();
-  const isOverTabs = segments.includes('(tabs)') && !isSheetOpen;
+  const isOverTabs = segments.includes('(tabs)');
   return (
     <ToastHost bottomClearance={isOverTabs ? TAB_BAR_HEIGHT + FLOATING_BUTTON_CLEARANCE : FOOTER_CLEARANCE} />
   );

@@ -8,7 +8,7 @@ import { formatCardExpiry } from '../../../core/entries/cardExpiry';
 import { maskCardNumber } from '../../../core/entries/cardNumber';
 import type { Card } from '../../../core/entries/entry';
 import { Text } from '../../../ui/Text';
-import { lightTheme, radius, spacing } from '../../../ui/tokens';
+import { FIXED_DIRECTION_STYLE, lightTheme, radius, spacing } from '../../../ui/tokens';
 import { BrandGlyph } from '../../brands/BrandGlyph';
 
 const GRADIENT_COLORS = ['#2A9D80', lightTheme.colors.accent, '#083F35'];
@@ -21,7 +21,7 @@ export function CardFace({ card }: { card: Card }) {
   const gradientId = useId();
   const mark = findBrandMark(card.brand);
   return (
-    <View style={styles.face}>
+    <View style={[styles.face, FIXED_DIRECTION_STYLE]}>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <RadialGradient id={gradientId} cx="100%" cy="0%" r="130%">
@@ -72,7 +72,6 @@ export function CardFace({ card }: { card: Card }) {
 
 const styles = StyleSheet.create({
   face: {
-    direction: 'ltr',
     borderRadius: radius.card,
     overflow: 'hidden',
     backgroundColor: lightTheme.colors.accent,
