@@ -5,6 +5,7 @@ import { createTransferLink, TRANSFER_SECRET } from '../test/transferLinks';
 import { createAppDriver, expect, MASTER_PASSWORD, test } from './app';
 import { holdUpQrCode } from './authenticator.driver';
 import { confirmMasterPassword, exportBackup, openBackup, submitRestore } from './backup.driver';
+import { addTaskWithReminder } from './tasks.driver';
 
 const START_TIME = new Date('2027-03-10T10:00:00+01:00');
 const REMINDER_TIME = new Date('2027-03-10T10:05:00+01:00');
@@ -89,14 +90,7 @@ async function copyPasswordAndCode(app, time) {
 async function receiveReminder(app) {
   await app.pressControl('Back');
   await app.openTab('Tasks');
-  await app.pressControl('New task');
-  await app.fillField('Title', 'Send the reading');
-  await app.pressControl(/^Due/);
-  await app.fillField('Time', '10:10');
-  await app.pressControl('Done');
-  await app.pressControl(/^Reminder/);
-  await app.pressControl('5 min before', 'radio');
-  await app.pressControl('Save');
+  await addTaskWithReminder(app, 'Send the reading');
   await expect(app.controls.getByLabel('Scheduled notifications')).toHaveText('1 scheduled');
 
   await app.pressDeviceControl('Send to background');

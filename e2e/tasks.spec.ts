@@ -1,22 +1,10 @@
 import { expect, test } from './app';
+import { addTaskWithReminder } from './tasks.driver';
 
 const START_TIME = new Date('2027-03-10T10:00:00+01:00');
 
 const getTray = (app) => app.controls.getByRole('group', { name: 'Notification tray' }).getByRole('button');
 const getSchedule = (app) => app.controls.getByLabel('Scheduled notifications');
-
-/** Adds a task that is due in 10 minutes, with a reminder 5 minutes before. */
-async function addTaskWithReminder(app, title) {
-  await app.pressControl('New task');
-  await app.fillField('Title', title);
-  await app.pressControl(/^Due/);
-  await app.fillField('Time', '10:10');
-  await app.pressControl('Done');
-  await app.pressControl(/^Reminder/);
-  await app.pressControl('5 min before', 'radio');
-  await app.pressControl('Save');
-  await expect(app.getControl(title, 'checkbox')).toBeVisible();
-}
 
 async function openTasksInNewVault(app) {
   await app.page.clock.setFixedTime(START_TIME);

@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { isRightToLeftLanguage } from '../../src/i18n/languages';
-import { darkTheme, lightTheme } from '../../src/ui/tokens';
+import { useResolvedTheme } from '../../src/ui/theme';
 import { DeviceControls } from './DeviceControls';
 import { MediaControls } from './MediaControls';
 import { NotificationControls } from './NotificationControls';
@@ -25,9 +25,7 @@ function StatusBarClock({ standIns }: PreviewProps) {
 export function PreviewFrame({ children, ...props }: PreviewProps & { children: ReactNode }) {
   const { i18n } = useTranslation();
   const themePreference = useStore(props.session.meta.state, (values) => values.theme);
-  const systemScheme = useColorScheme();
-  const { colors } =
-    (themePreference === 'system' ? systemScheme : themePreference) === 'dark' ? darkTheme : lightTheme;
+  const { colors } = useResolvedTheme(themePreference);
   // react-native-web takes the layout direction from this attribute.
   const directionProps = { dir: isRightToLeftLanguage(i18n.language) ? 'rtl' : 'ltr', lang: i18n.language };
   return (

@@ -1,11 +1,17 @@
 import { createContext, use } from 'react';
+import { useColorScheme } from 'react-native';
 
-import { lightTheme, type Theme } from './tokens';
+import { darkTheme, lightTheme, type Theme } from './tokens';
 
 export const ThemeContext = createContext<Theme>(lightTheme);
 
 export function useTheme(): Theme {
   return use(ThemeContext);
+}
+
+export function useResolvedTheme(preference: 'system' | 'light' | 'dark'): Theme {
+  const systemScheme = useColorScheme();
+  return (preference === 'system' ? systemScheme : preference) === 'dark' ? darkTheme : lightTheme;
 }
 
 /** `I18nManager.isRTL` is fixed at launch, whereas the language changes at once. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Ports } from '../ports';
 import type { UnlockedVault } from '../session/unlockedVault';
-import { DamagedRecordError } from '../storage/errors';
+import { ignoreDamage } from '../storage/errors';
 import { idSchema, type RecordType, timestampSchema } from '../storage/recordType';
 
 export const MAX_COPIED_SECRET_COUNT = 10;
@@ -36,12 +36,8 @@ export class GeneratorHistory {
 
   /** A damaged history reads as empty, so that the next copy replaces it. */
   async listSecrets(): Promise<HistoryRecord['secrets']> {
-    try {
-      return (await this.vault.store.findRecord(historyType, HISTORY_ID))?.secrets ?? [];
-    } catch (error) {
-      if (error instanceof DamagedRecordError) return [];
-      throw error;
-    }
+    const history = await this.vault.store.findRecord(historyType, HISTORY_ID).catch(ignoreDamage);
+    return history?.secrets ?? [];
   }
 
   addSecret(value: string): Promise<void> {

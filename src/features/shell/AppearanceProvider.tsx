@@ -3,13 +3,12 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { changeLanguage } from '../../i18n';
 import { isRightToLeftLanguage, needsSystemFont, resolveLanguage } from '../../i18n/languages';
-import { RightToLeftContext, SystemFontContext, ThemeContext } from '../../ui/theme';
-import { darkTheme, lightTheme } from '../../ui/tokens';
+import { RightToLeftContext, SystemFontContext, ThemeContext, useResolvedTheme } from '../../ui/theme';
 import { useMetaValue, usePorts } from './appContext';
 
 /** Applies the stored theme and language, which are readable while the vault is locked. */
@@ -18,10 +17,8 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   const { i18n } = useTranslation();
   const themePreference = useMetaValue('theme');
   const languagePreference = useMetaValue('language');
-  const systemScheme = useColorScheme();
 
-  const theme =
-    (themePreference === 'system' ? systemScheme : themePreference) === 'dark' ? darkTheme : lightTheme;
+  const theme = useResolvedTheme(themePreference);
   const direction = isRightToLeftLanguage(i18n.language) ? 'rtl' : 'ltr';
   const navigationTheme = useMemo(() => {
     const baseTheme = theme.isDark ? DarkTheme : DefaultTheme;
