@@ -48,9 +48,11 @@ export function DeviceControls(props: PreviewProps) {
         <legend>Biometrics</legend>
         <select
           aria-label="Sensor"
-          onChange={(event) =>
-            Object.assign(keystore, { sensor: (event.target.value || null) as BiometricSensor | null })
-          }
+          onChange={(event) => {
+            Object.assign(keystore, { sensor: (event.target.value || null) as BiometricSensor | null });
+            // On a phone, enrolment changes in the system settings, and the user then returns to the app.
+            lifecycle.emitState('active');
+          }}
         >
           <option value="fingerprint">Fingerprint</option>
           <option value="faceId">Face ID</option>

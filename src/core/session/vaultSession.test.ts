@@ -20,6 +20,21 @@ function spendTimeInBackground(ports, durationMs) {
   ports.lifecycle.emitState('active');
 }
 
+describe('biometric sensor', () => {
+  test('is known once the session has started', async () => {
+    const { session } = await startTestSession();
+    expect(session.state.getState().biometricSensor).toBe('fingerprint');
+  });
+
+  test('is read again when the app returns to the foreground', async () => {
+    const { ports, session } = await startTestSession();
+    ports.keystore.sensor = null;
+    spendTimeInBackground(ports, 0);
+    await new Promise(setImmediate);
+    expect(session.state.getState().biometricSensor).toBeNull();
+  });
+});
+
 describe('launch', () => {
   test('starts locked when a vault exists', async () => {
     const { ports } = await createTestVault();

@@ -7,6 +7,7 @@ import { SecretKey, type VaultKey } from '../crypto/secretKey';
 import { BUILT_IN_CATEGORIES, categoryType } from '../entries/category';
 import type { Ports } from '../ports';
 import type { SqlConnection } from '../ports/database';
+import type { BiometricSensor } from '../ports/keystore';
 import type { LifecycleState } from '../ports/lifecycle';
 import { UnsupportedFormatError } from '../storage/errors';
 import { runMigrations } from '../storage/migrations';
@@ -30,6 +31,8 @@ export interface SessionState {
   /** Non-null while `status` is `unlocked` or `locking`. */
   vault: UnlockedVault | null;
   lifecycleState: LifecycleState;
+  /** Read before the first screen and at each return to the app. Null when no strong biometric is enrolled. */
+  biometricSensor: BiometricSensor | null;
   /** How the current or last unlock happened. */
   unlockMethod: UnlockMethod;
   /** Why the vault is or was last locked. */
@@ -42,6 +45,7 @@ export class VaultSession implements SessionGuards {
     status: 'starting',
     vault: null,
     lifecycleState: 'active',
+    biometricSensor: null,
     unlockMethod: 'password',
     lockReason: 'launch',
   }));
@@ -66,6 +70,7 @@ export class VaultSession implements SessionGuards {
       await Promise.allSettled([
         fileSystem.clearDirectory('temporary'),
         fileSystem.clearDirectory('exports'),
+        this.refreshBiometricSensor(),
       ]);
       try {
         await this.openDatabase();
@@ -191,6 +196,11 @@ export class VaultSession implements SessionGuards {
       this.autoLock.startCountdown(getSetting(vault.store, autoLockTimeoutSetting));
     }
     this.state.setState({ lifecycleState });
+    if (lifecycleState === 'active') void this.refreshBiometricSensor();
+  }
+
+  private async refreshBiometricSensor(): Promise<void> {
+    this.state.setState({ biometricSensor: await this.ports.keystore.getSensor().catch(() => null) });
   }
 
   private async openDatabase(): Promise<void> {

@@ -211,6 +211,16 @@ describe('media', () => {
 });
 
 describe('locks', () => {
+  test('the lock menu offers the sensor without waiting for a lookup', async () => {
+    const { ports } = await renderNotes();
+    ports.keystore.getSensor = () => new Promise(() => undefined);
+    await act(async () => router.push(NOTE_HREF));
+    await screen.findByLabelText('Note text');
+    await pressControl('More');
+    await pressControl('Lock note');
+    expect(await screen.findByRole('button', { name: /^Use fingerprint/ })).toBeOnTheScreen();
+  });
+
   test('a password lock needs the warning to be accepted', async () => {
     const { store } = await renderOpenNote();
     await pressControl('More');

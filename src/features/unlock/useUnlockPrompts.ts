@@ -4,27 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { PasswordReminder } from '../../core/session/passwordReminder';
 import { confirmAction } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
-import { usePorts, useSession } from '../shell/appContext';
+import { useSession } from '../shell/appContext';
 import { useErrorReporter } from '../shell/useAction';
 import { useVault } from '../shell/vaultHooks';
 import { requestMasterPassword } from './requestAuthentication';
+import { useBiometrics } from './useBiometrics';
 import { useEnableBiometric } from './useEnableBiometric';
 
 /** Once per unlock: offers to re-enable invalidated biometrics, or invites the user to type the master password. */
 export function useUnlockPrompts(): void {
   const { t } = useTranslation();
-  const { keystore } = usePorts();
+  const { isAvailable, sensorName } = useBiometrics();
   const session = useSession();
   const vault = useVault();
   const enableBiometric = useEnableBiometric();
   const reportError = useErrorReporter();
 
   async function offerBiometricAgain() {
-    const sensor = await keystore.getSensor();
     await session.credentials.disableBiometric();
-    if (!sensor) return;
+    if (!isAvailable) return;
     const isConfirmed = await confirmAction({
-      title: t('vault.biometric.enableAgainTitle', { sensor: t(`vault.biometric.sensors.${sensor}`) }),
+      title: t('vault.biometric.enableAgainTitle', { sensor: sensorName }),
       message: t('vault.biometric.enableAgainMessage'),
       confirmLabel: t('vault.biometric.enableAgain'),
       cancelLabel: t('common.notNow'),
