@@ -1,4 +1,4 @@
-import type { EntrySummary } from '../entries/entry';
+import { compareEntries, type EntrySummary } from '../entries/entry';
 import type { StrengthScore } from '../passwords/strength';
 import { compareText } from '../search/searchText';
 import { type EntryAudit, isAuditCurrent } from './entryAudit';
@@ -86,10 +86,6 @@ export function findReuse(
 ): Reuse | null {
   const otherEntry = entries.find(({ id }) => id !== entryId);
   return otherEntry ? { otherEntry, additionalCount: entries.length - (isMember ? 2 : 1) } : null;
-}
-
-function compareEntries(first: EntrySummary, second: EntrySummary): number {
-  return compareText(first.searchText, second.searchText);
 }
 
 /** The cards and documents that have expired or soon will, earliest first. */

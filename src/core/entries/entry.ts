@@ -130,10 +130,17 @@ function getSubtitle(entry: Entry): string {
   }
 }
 
+/** Compares inline: without a JIT, a call to `compareText` nearly doubles the time of the sort. */
+export function compareEntries(first: EntrySummary, second: EntrySummary): number {
+  if (first.searchText < second.searchText) return -1;
+  return first.searchText === second.searchText ? 0 : 1;
+}
+
 export const entryType: RecordType<Entry, EntrySummary> = {
   name: 'entry',
   schema: entrySchema,
-  summaryVersion: 3,
+  summaryVersion: 4,
+  compareSummaries: compareEntries,
   summarize(entry) {
     const { id, type, title, categoryId, isFavorite, updatedAt, deletedAt } = entry;
     const subtitle = getSubtitle(entry);

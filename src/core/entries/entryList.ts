@@ -1,6 +1,5 @@
 import { filterByTerms, parseSearchTerms } from '../search/searchText';
 import type { UnlockedVault } from '../session/unlockedVault';
-import { updateSortedList } from '../storage/sortedList';
 import { sortBySortOrder } from '../storage/sortOrder';
 import { type Category, categoryType } from './category';
 import { type EntrySummary, entryType } from './entry';
@@ -17,12 +16,6 @@ interface EntryListInput {
   /** Both default to the store's current summaries. A screen passes the snapshots that it renders. */
   entries?: readonly EntrySummary[];
   categories?: readonly Category[];
-}
-
-/** Compares inline: without a JIT, a call to `compareText` nearly doubles the time of the sort. */
-function compareEntries(first: EntrySummary, second: EntrySummary): number {
-  if (first.searchText < second.searchText) return -1;
-  return first.searchText === second.searchText ? 0 : 1;
 }
 
 function groupEntries(sortedEntries: readonly EntrySummary[], categories: readonly Category[]) {
@@ -49,7 +42,6 @@ function groupEntries(sortedEntries: readonly EntrySummary[], categories: readon
 interface EntryGroups extends ReturnType<typeof groupEntries> {
   entries: readonly EntrySummary[];
   categories: readonly Category[];
-  sortedEntries: readonly EntrySummary[];
 }
 
 /** The Passwords list. It reads summaries only, and groups once for each change to the entries or categories. */
@@ -89,8 +81,7 @@ export class EntryList {
 
   private getGroups(entries: readonly EntrySummary[], categories: readonly Category[]) {
     if (this.groups?.entries !== entries || this.groups.categories !== categories) {
-      const sortedEntries = updateSortedList(this.groups?.sortedEntries ?? [], entries, compareEntries);
-      this.groups = { entries, categories, sortedEntries, ...groupEntries(sortedEntries, categories) };
+      this.groups = { entries, categories, ...groupEntries(entries, categories) };
       this.lastSearch = null;
     }
     return this.groups;

@@ -94,14 +94,15 @@ function createSnippet(document: RichTextNode): string {
 }
 
 /** Orders pinned notes first, then the most recently edited. */
-export function compareNotes(first: NoteSummary, second: NoteSummary): number {
+function compareNotes(first: NoteSummary, second: NoteSummary): number {
   return Number(second.isPinned) - Number(first.isPinned) || second.updatedAt - first.updatedAt;
 }
 
 export const noteType: RecordType<Note, NoteSummary> = {
   name: 'note',
   schema: noteSchema,
-  summaryVersion: 1,
+  summaryVersion: 2,
+  compareSummaries: compareNotes,
   summarize: ({ lock, body, ...note }) => ({
     ...note,
     lockMode: lock.mode,

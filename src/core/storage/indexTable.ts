@@ -2,9 +2,10 @@ import { createYielder, splitIntoChunks, type YieldIfDue } from '../async/timeSl
 import type { VaultKey } from '../crypto/secretKey';
 import type { SqlConnection, SqlStatement, SqlValue } from '../ports/database';
 import { decryptColumn } from './decryptColumn';
-import { type IndexPage, RecordIndex, RecordIndexEditor } from './recordIndex';
+import { IndexPage, RecordIndex } from './recordIndex';
+import { RecordIndexEditor } from './recordIndexEditor';
 import type { RecordTable } from './recordTable';
-import type { Identified, RecordType } from './recordType';
+import type { RecordType } from './recordType';
 
 const CONCURRENT_PAGE_COUNT = 4;
 
@@ -13,10 +14,7 @@ interface PageRow {
   ciphertext: SqlValue;
 }
 
-interface SerializedPage {
-  summaries: Identified[];
-  damagedIds: string[];
-}
+type SerializedPage = Pick<IndexPage, 'summaries' | 'damagedIds'>;
 
 /** Includes `summaryVersion`, so a page of another version fails authentication and is rebuilt. */
 function getAssociatedData(type: RecordType, pageNumber: number): string {
@@ -48,7 +46,7 @@ export class IndexTable {
       await yieldIfDue();
     }
 
-    const index = new RecordIndex(pages);
+    const index = await RecordIndex.mergePages(type, pages, yieldIfDue);
     const isComplete =
       pages.size === rows.length && index.countRecords() === (await this.records.countRows(type));
     return isComplete ? index : this.rebuildIndex(type, index);
@@ -57,7 +55,7 @@ export class IndexTable {
   async createStatements(type: RecordType, pages: ReadonlyMap<number, IndexPage>, yieldIfDue: YieldIfDue) {
     const statements: SqlStatement[] = [];
     for (const [pageNumber, { summaries, damagedIds }] of pages) {
-      const page: SerializedPage = { summaries: [...summaries.values()], damagedIds: [...damagedIds] };
+      const page: SerializedPage = { summaries, damagedIds };
       const ciphertext = await this.key.encryptJson(page, getAssociatedData(type, pageNumber));
       statements.push({
         sql: 'INSERT OR REPLACE INTO index_pages VALUES (?, ?, ?)',
@@ -71,17 +69,17 @@ export class IndexTable {
   private async decryptPage(type: RecordType, row: PageRow): Promise<IndexPage | null> {
     const associatedData = getAssociatedData(type, row.page);
     const page = (await decryptColumn(this.key, row.ciphertext, associatedData)) as SerializedPage | null;
-    if (!page) return null;
-    const summaries = new Map<string, Identified>();
-    page.summaries.forEach((summary) => summaries.set(summary.id, summary));
-    return { summaries, damagedIds: new Set(page.damagedIds) };
+    return page && new IndexPage(page.summaries, page.damagedIds);
   }
 
   private async rebuildIndex(type: RecordType, partialIndex: RecordIndex): Promise<RecordIndex> {
-    const editor = new RecordIndexEditor(partialIndex);
+    const editor = new RecordIndexEditor(type, partialIndex);
     const yieldIfDue = createYielder();
     // Every indexed record counts as damaged until its row decrypts, which also reports missing rows.
-    for (const summary of partialIndex.getSummaries()) editor.markDamaged(summary.id);
+    for (const { summaries } of partialIndex.pages.values()) {
+      for (const { id } of summaries) editor.markDamaged(id);
+      await yieldIfDue();
+    }
     for await (const batch of this.records.scanRows(type)) {
       for (const { id, record } of batch) {
         if (record) editor.setSummary(id, type.summarize(record));
@@ -90,7 +88,7 @@ export class IndexTable {
       await yieldIfDue();
     }
 
-    const index = editor.buildIndex();
+    const { index } = await editor.buildIndex(yieldIfDue);
     const statements = await this.createStatements(type, index.pages, yieldIfDue);
     try {
       await this.connection.executeBatch([

@@ -1,12 +1,8 @@
-import type { Identified } from './recordType';
+import type { YieldIfDue } from '../async/timeSlicing';
+import type { Identified, RecordType } from './recordType';
+import { concatLists, mergeSortedLists } from './sortedList';
 
-export const INDEX_PAGE_COUNT = 64;
-
-export interface IndexPage {
-  summaries: Map<string, Identified>;
-  /** A damaged record keeps its last summary, if it had one, so that the user can be told its name. */
-  damagedIds: Set<string>;
-}
+const INDEX_PAGE_COUNT = 64;
 
 /** Part of the stored format: a polynomial hash of the id's UTF-16 code units. */
 export function getPageNumber(id: string): number {
@@ -15,21 +11,54 @@ export function getPageNumber(id: string): number {
   return hash % INDEX_PAGE_COUNT;
 }
 
-/** An immutable snapshot of the summaries of one record type. */
-export class RecordIndex {
-  private cachedSummaries: readonly Identified[] | undefined;
+export function mapById(summaries: readonly Identified[]): Map<string, Identified> {
+  const summariesById = new Map<string, Identified>();
+  for (const summary of summaries) summariesById.set(summary.id, summary);
+  return summariesById;
+}
 
-  constructor(readonly pages: ReadonlyMap<number, IndexPage> = new Map()) {}
+export class IndexPage {
+  /** Built on the first lookup, so that an unlock does not pay for it. */
+  private summariesById: Map<string, Identified> | undefined;
+
+  constructor(
+    /** In the order of the type's `compareSummaries`. */
+    readonly summaries: readonly Identified[] = [],
+    /** A damaged record keeps its last summary, if it had one, so that the user can be told its name. */
+    readonly damagedIds: readonly string[] = [],
+  ) {}
 
   getSummary(id: string): Identified | undefined {
-    return this.pages.get(getPageNumber(id))?.summaries.get(id);
+    this.summariesById ??= mapById(this.summaries);
+    return this.summariesById.get(id);
+  }
+}
+
+const EMPTY_PAGE = new IndexPage();
+
+/** An immutable snapshot of the summaries of one record type. */
+export class RecordIndex {
+  constructor(
+    readonly pages: ReadonlyMap<number, IndexPage>,
+    /** The summaries of every page, in the order of the type's `compareSummaries`. */
+    readonly summaries: readonly Identified[],
+  ) {}
+
+  static async mergePages(type: RecordType, pages: ReadonlyMap<number, IndexPage>, yieldIfDue: YieldIfDue) {
+    const lists = Array.from(pages.values(), ({ summaries }) => summaries);
+    const summaries = type.compareSummaries
+      ? await mergeSortedLists(lists, type.compareSummaries, yieldIfDue)
+      : concatLists(lists);
+    return new RecordIndex(pages, summaries);
   }
 
-  getSummaries(): readonly Identified[] {
-    this.cachedSummaries ??= ([] as Identified[]).concat(
-      ...Array.from(this.pages.values(), (page) => Array.from(page.summaries.values())),
-    );
-    return this.cachedSummaries;
+  /** The page that holds `id`, or would hold it. */
+  getPage(id: string): IndexPage {
+    return this.pages.get(getPageNumber(id)) ?? EMPTY_PAGE;
+  }
+
+  getSummary(id: string): Identified | undefined {
+    return this.getPage(id).getSummary(id);
   }
 
   /** Whether the record is known, intact or damaged. */
@@ -38,49 +67,21 @@ export class RecordIndex {
   }
 
   isDamaged(id: string): boolean {
-    return this.pages.get(getPageNumber(id))?.damagedIds.has(id) ?? false;
+    return this.getPage(id).damagedIds.includes(id);
   }
 
   getDamagedIds(): string[] {
-    return [...this.pages.values()].flatMap((page) => [...page.damagedIds]);
+    return [...this.pages.values()].flatMap((page) => page.damagedIds);
   }
 
   countRecords(): number {
-    const unnamedCount = this.getDamagedIds().filter((id) => !this.getSummary(id)).length;
-    return [...this.pages.values()].reduce((count, page) => count + page.summaries.size, unnamedCount);
-  }
-}
-
-/** Collects changes to a `RecordIndex`, copying only the pages that they touch. */
-export class RecordIndexEditor {
-  readonly changedPages = new Map<number, IndexPage>();
-
-  constructor(private readonly baseIndex: RecordIndex) {}
-
-  /** Stores `summary`, or removes the record when it is null. */
-  setSummary(id: string, summary: Identified | null): void {
-    const page = this.getWritablePage(id);
-    page.damagedIds.delete(id);
-    if (summary) page.summaries.set(id, summary);
-    else page.summaries.delete(id);
+    return this.summaries.length + this.getDamagedIds().filter((id) => !this.getSummary(id)).length;
   }
 
-  markDamaged(id: string): void {
-    this.getWritablePage(id).damagedIds.add(id);
-  }
-
-  buildIndex(): RecordIndex {
-    return new RecordIndex(new Map([...this.baseIndex.pages, ...this.changedPages]));
-  }
-
-  private getWritablePage(id: string): IndexPage {
-    const pageNumber = getPageNumber(id);
-    let page = this.changedPages.get(pageNumber);
-    if (!page) {
-      const basePage = this.baseIndex.pages.get(pageNumber);
-      page = { summaries: new Map(basePage?.summaries), damagedIds: new Set(basePage?.damagedIds) };
-      this.changedPages.set(pageNumber, page);
-    }
-    return page;
+  /** Returns a new index with the same summaries. */
+  addDamagedId(id: string): RecordIndex {
+    const { summaries, damagedIds } = this.getPage(id);
+    const pages = new Map(this.pages).set(getPageNumber(id), new IndexPage(summaries, [...damagedIds, id]));
+    return new RecordIndex(pages, this.summaries);
   }
 }

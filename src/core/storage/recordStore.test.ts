@@ -38,6 +38,27 @@ test('lists saved records after a restart', async () => {
   expect(getTitles((await restartTestVault(ports)).store)).toEqual(['A', 'B']);
 });
 
+test('keeps the summaries sorted through small and large transactions and a restart', async () => {
+  const { ports, store } = await createTestVault();
+  const titlesById = new Map();
+  const changeArbitrary = fc.tuple(fc.nat(150).map(String), fc.option(fc.stringMatching(/^[a-c]{1,4}$/)));
+  const listTitles = (source) => source.getSummaries(entryType).map(({ title }) => title);
+  await fc.assert(
+    fc.asyncProperty(fc.array(changeArbitrary, { maxLength: 120, size: 'max' }), async (changes) => {
+      await store.transact((transaction) => {
+        for (const [id, title] of changes) {
+          titlesById.set(id, title);
+          if (title) transaction.putRecord(entryType, createLogin({ id, title }));
+          else transaction.deleteRecord(entryType, id);
+        }
+      });
+      expect(listTitles(store)).toEqual([...titlesById.values()].filter(Boolean).sort());
+    }),
+    { numRuns: 30 },
+  );
+  expect(listTitles((await restartTestVault(ports)).store)).toEqual(listTitles(store));
+});
+
 test('stores no title, username or password as plaintext', async () => {
   const { ports, store } = await createTestVault();
   await putRecords(store, entryType, [

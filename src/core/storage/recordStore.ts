@@ -4,7 +4,8 @@ import type { VaultKey } from '../crypto/secretKey';
 import type { SqlConnection, SqlStatement } from '../ports/database';
 import { DamagedRecordError, ignoreDamage, InvalidRecordError, VaultLockedError } from './errors';
 import { IndexTable } from './indexTable';
-import { type RecordIndex, RecordIndexEditor } from './recordIndex';
+import type { RecordIndex } from './recordIndex';
+import { RecordIndexEditor } from './recordIndexEditor';
 import { RECORD_BATCH_SIZE, RecordTable, type StoredRecord } from './recordTable';
 import { type Identified, parseRecord, type RecordType } from './recordType';
 import { getRequiredRecord, type RecordReader, Transaction } from './transaction';
@@ -57,9 +58,9 @@ export class RecordStore implements RecordReader {
     });
   }
 
-  /** Unordered. The array keeps its identity until a record of `type` changes. */
+  /** In the order of `type.compareSummaries`. The array keeps its identity until a record of `type` changes. */
   getSummaries<TRecord extends Identified, TSummary extends Identified>(type: RecordType<TRecord, TSummary>) {
-    return this.getIndex(type).getSummaries() as readonly TSummary[];
+    return this.getIndex(type).summaries as readonly TSummary[];
   }
 
   /** The summary keeps its identity until its record changes. */
@@ -111,10 +112,11 @@ export class RecordStore implements RecordReader {
       await yieldIfDue();
     }
     // A damaged id can hide its own row, or make the scan skip intact ones.
-    for (const { id } of this.indexes.get(type)?.getSummaries() ?? []) {
-      if (scannedIds.has(id)) continue;
-      const record = await this.findRecord(type, id).catch(ignoreDamage);
-      if (record) yield [{ id, record }];
+    for (const summaries of splitIntoChunks(this.indexes.get(type)?.summaries ?? [], RECORD_BATCH_SIZE)) {
+      for (const { id } of summaries.filter((summary) => !scannedIds.has(summary.id))) {
+        const record = await this.findRecord(type, id).catch(ignoreDamage);
+        if (record) yield [{ id, record }];
+      }
       await yieldIfDue();
     }
   }
@@ -161,7 +163,7 @@ export class RecordStore implements RecordReader {
     let encryptedCount = 0;
 
     for (const [type, changes] of changesByType) {
-      const editor = new RecordIndexEditor(await this.ensureIndex(type));
+      const editor = new RecordIndexEditor(type, await this.ensureIndex(type));
       for (const chunk of splitIntoChunks([...changes], RECORD_BATCH_SIZE)) {
         const pendingStatements = chunk.map(async ([id, record]) => {
           const validRecord = record && validateRecord(type, record);
@@ -173,8 +175,9 @@ export class RecordStore implements RecordReader {
         onProgress?.(encryptedCount / changeCount);
         await yieldIfDue();
       }
-      statements.push(...(await this.indexTable.createStatements(type, editor.changedPages, yieldIfDue)));
-      nextIndexes.set(type, editor.buildIndex());
+      const { index, changedPages } = await editor.buildIndex(yieldIfDue);
+      statements.push(...(await this.indexTable.createStatements(type, changedPages, yieldIfDue)));
+      nextIndexes.set(type, index);
     }
 
     this.startedCommitCount += 1;
@@ -192,9 +195,7 @@ export class RecordStore implements RecordReader {
   private markDamaged(type: RecordType, id: string): void {
     const index = this.indexes.get(type);
     if (!index || index.isDamaged(id)) return;
-    const editor = new RecordIndexEditor(index);
-    editor.markDamaged(id);
-    this.indexes.set(type, editor.buildIndex());
+    this.indexes.set(type, index.addDamagedId(id));
     this.notifyListeners(new Map());
   }
 

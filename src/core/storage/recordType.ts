@@ -12,10 +12,12 @@ export interface RecordType<
   /** The value of the `type` column. Part of the stored format. */
   name: string;
   schema: z.ZodType<TRecord>;
-  /** Increment when the output of `summarize` changes; the index is then rebuilt at the next unlock. */
+  /** Increment when `summarize` or `compareSummaries` changes; the index is then rebuilt at the next unlock. */
   summaryVersion: number;
   /** Returns what lists need. It stays in memory while the vault is unlocked, so it holds no secret. */
   summarize(record: TRecord): TSummary;
+  /** The order in which the store keeps the summaries. Without it, the order is unspecified. */
+  compareSummaries?(first: TSummary, second: TSummary): number;
 }
 
 const compiledSchemas = new WeakMap<RecordType, z.ZodType<Identified>>();

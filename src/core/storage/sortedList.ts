@@ -1,13 +1,19 @@
-/** Each insertion moves the rest of the list, so more changes than this are cheaper to sort. */
-const MAX_INSERTION_COUNT = 100;
+import type { YieldIfDue } from '../async/timeSlicing';
+
+const ITEMS_PER_YIELD_CHECK = 2000;
 
 type Comparator<TItem> = (first: TItem, second: TItem) => number;
 
-function findInsertionIndex<TItem>(
-  sortedItems: readonly TItem[],
+/** Unlike `flat`, it copies each list in one native step. */
+export function concatLists<TItem>(lists: readonly (readonly TItem[])[]): TItem[] {
+  return ([] as TItem[]).concat(...lists);
+}
+
+export function insertIntoSortedList<TItem>(
+  sortedItems: TItem[],
   item: TItem,
   compare: Comparator<TItem>,
-): number {
+): void {
   let startIndex = 0;
   let endIndex = sortedItems.length;
   while (startIndex < endIndex) {
@@ -15,23 +21,27 @@ function findInsertionIndex<TItem>(
     if (compare(sortedItems[middleIndex] as TItem, item) <= 0) startIndex = middleIndex + 1;
     else endIndex = middleIndex;
   }
-  return startIndex;
+  sortedItems.splice(startIndex, 0, item);
 }
 
-/**
- * Returns `items` sorted, reusing the order of `previousSortedItems`. A summary keeps its identity until
- * its record changes, so a save costs one insertion instead of a sort.
- */
-export function updateSortedList<TItem>(
-  previousSortedItems: readonly TItem[],
-  items: readonly TItem[],
+/** A merge sort from already sorted lists. Unlike `Array.prototype.sort`, it can release the thread. */
+export async function mergeSortedLists<TItem>(
+  sortedLists: readonly (readonly TItem[])[],
   compare: Comparator<TItem>,
-): TItem[] {
-  if (previousSortedItems.length === 0) return [...items].sort(compare);
-  const newItems = new Set(items);
-  // `delete` returns whether the item is still present, and leaves only the new items in the set.
-  const sortedItems = previousSortedItems.filter((item) => newItems.delete(item));
-  if (newItems.size > MAX_INSERTION_COUNT) return [...items].sort(compare);
-  for (const item of newItems) sortedItems.splice(findInsertionIndex(sortedItems, item, compare), 0, item);
-  return sortedItems;
+  yieldIfDue: YieldIfDue,
+): Promise<readonly TItem[]> {
+  if (sortedLists.length <= 1) return sortedLists[0] ?? [];
+  const middleIndex = Math.floor(sortedLists.length / 2);
+  const left = await mergeSortedLists(sortedLists.slice(0, middleIndex), compare, yieldIfDue);
+  const right = await mergeSortedLists(sortedLists.slice(middleIndex), compare, yieldIfDue);
+
+  const merged: TItem[] = [];
+  let leftIndex = 0;
+  let rightIndex = 0;
+  while (leftIndex < left.length && rightIndex < right.length) {
+    if (merged.length % ITEMS_PER_YIELD_CHECK === 0) await yieldIfDue();
+    const isLeftNext = compare(left[leftIndex] as TItem, right[rightIndex] as TItem) <= 0;
+    merged.push((isLeftNext ? left[leftIndex++] : right[rightIndex++]) as TItem);
+  }
+  return concatLists([merged, left.slice(leftIndex), right.slice(rightIndex)]);
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createSearchText } from '../search/searchText';
+import { compareText, createSearchText } from '../search/searchText';
 import { idSchema, type RecordType, timestampSchema, trashableEntityFields } from '../storage/recordType';
 
 export const MAX_TASK_TITLE_LENGTH = 200;
@@ -35,9 +35,22 @@ export function isTaskOpen(task: Pick<Task, 'completedAt' | 'deletedAt'>): boole
   return task.completedAt === null && task.deletedAt === null;
 }
 
+const LAST = Number.MAX_SAFE_INTEGER;
+
+/** Open tasks lead by due time, then age; done tasks follow, most recent first. */
+export function compareTasks(first: TaskSummary, second: TaskSummary): number {
+  return (
+    (second.completedAt ?? LAST) - (first.completedAt ?? LAST) ||
+    (first.dueAt ?? LAST) - (second.dueAt ?? LAST) ||
+    first.createdAt - second.createdAt ||
+    compareText(first.id, second.id)
+  );
+}
+
 export const taskType: RecordType<Task, TaskSummary> = {
   name: 'task',
   schema: taskSchema,
-  summaryVersion: 1,
+  summaryVersion: 2,
+  compareSummaries: compareTasks,
   summarize: ({ details, ...task }) => ({ ...task, searchText: createSearchText([task.title, details]) }),
 };

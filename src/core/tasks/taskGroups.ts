@@ -1,26 +1,9 @@
 import { endOfDay } from 'date-fns/endOfDay';
 
-import { compareText } from '../search/searchText';
 import type { TaskSummary } from './task';
 
 export const TASK_GROUPS = ['today', 'upcoming', 'noDate', 'done'] as const;
 export type TaskGroup = (typeof TASK_GROUPS)[number];
-
-const LAST = Number.MAX_SAFE_INTEGER;
-
-function compareTasks(first: TaskSummary, second: TaskSummary): number {
-  return (
-    (second.completedAt ?? LAST) - (first.completedAt ?? LAST) ||
-    (first.dueAt ?? LAST) - (second.dueAt ?? LAST) ||
-    first.createdAt - second.createdAt ||
-    compareText(first.id, second.id)
-  );
-}
-
-/** Drops trashed tasks. Open tasks lead by due time, then age; done tasks follow, most recent first. */
-export function sortTasks(tasks: readonly TaskSummary[]): TaskSummary[] {
-  return tasks.filter((task) => task.deletedAt === null).sort(compareTasks);
-}
 
 /** Keeps the order of `tasks` within each group. Overdue tasks belong to `today`. */
 export function groupTasks(tasks: readonly TaskSummary[], currentTimeMs: number) {
@@ -41,12 +24,12 @@ export function isTaskOverdue(task: TaskSummary, currentTimeMs: number): boolean
 const tasksByNoteIdCache = new WeakMap<readonly TaskSummary[], Map<string, TaskSummary[]>>();
 const NO_TASKS: readonly TaskSummary[] = [];
 
-/** The sorted tasks linked to a note. One index serves every note until `tasks` changes identity. */
+/** The tasks outside the trash that are linked to a note. One index serves every note until `tasks` changes identity. */
 export function getNoteTasks(tasks: readonly TaskSummary[], noteId: string): readonly TaskSummary[] {
   let tasksByNoteId = tasksByNoteIdCache.get(tasks);
   if (!tasksByNoteId) {
     tasksByNoteId = new Map();
-    for (const task of sortTasks(tasks.filter((task) => task.noteId !== null))) {
+    for (const task of tasks.filter(({ noteId, deletedAt }) => noteId !== null && deletedAt === null)) {
       const linkedTasks = tasksByNoteId.get(task.noteId ?? '') ?? [];
       linkedTasks.push(task);
       tasksByNoteId.set(task.noteId ?? '', linkedTasks);

@@ -1,10 +1,10 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { compareNotes, type NoteSummary, noteType } from '../../core/notes/note';
+import { type NoteSummary, noteType } from '../../core/notes/note';
 import { NoteSearch } from '../../core/notes/noteSearch';
 import { useErrorReporter } from '../shell/useAction';
-import { useService, useSummaries } from '../shell/vaultHooks';
+import { useActiveSummaries, useService } from '../shell/vaultHooks';
 
 export interface NoteSearchResult {
   /** Pinned first, then newest. Excludes the trash. Without terms, every note. */
@@ -19,7 +19,7 @@ export interface NoteSearchResult {
 export function useNoteSearch(terms: readonly string[]): NoteSearchResult {
   const search = useService(NoteSearch);
   const reportError = useErrorReporter();
-  const summaries = useSummaries(noteType);
+  const activeNotes = useActiveSummaries(noteType);
   const searchState = useStore(search.state);
   const hasTerms = terms.length > 0;
 
@@ -27,16 +27,12 @@ export function useNoteSearch(terms: readonly string[]): NoteSearchResult {
     if (hasTerms) search.loadBodies().catch(reportError);
   }, [hasTerms, search, reportError]);
 
-  const sortedNotes = useMemo(
-    () => summaries.filter((note) => note.deletedAt === null).sort(compareNotes),
-    [summaries],
-  );
   return useMemo(
     () => ({
-      notes: search.filterNotes(sortedNotes, terms),
+      notes: search.filterNotes(activeNotes, terms),
       isLoading: terms.length > 0 && !searchState.isLoaded,
       getExcerpt: (note) => search.getExcerpt(note, terms),
     }),
-    [search, searchState, sortedNotes, terms],
+    [search, searchState, activeNotes, terms],
   );
 }

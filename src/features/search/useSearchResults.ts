@@ -6,10 +6,9 @@ import type { NoteSummary } from '../../core/notes/note';
 import type { OtpAccountSummary } from '../../core/otp/otpAccount';
 import { filterByTerms, parseSearchTerms } from '../../core/search/searchText';
 import { type TaskSummary, taskType } from '../../core/tasks/task';
-import { sortTasks } from '../../core/tasks/taskGroups';
 import { useActiveAccounts } from '../authenticator/useActiveAccounts';
 import { useNoteSearch } from '../notes/useNoteSearch';
-import { useService, useSummaries } from '../shell/vaultHooks';
+import { useActiveSummaries, useService, useSummaries } from '../shell/vaultHooks';
 
 export type SearchResult = { id: string } & (
   | { kind: 'note'; summary: NoteSummary }
@@ -32,8 +31,7 @@ export function useSearchResults(query: string, includesCodes: boolean) {
   const entryList = useService(EntryList);
   const entries = useSummaries(entryType);
   const accounts = useActiveAccounts();
-  const tasks = useSummaries(taskType);
-  const sortedTasks = useMemo(() => sortTasks(tasks), [tasks]);
+  const tasks = useActiveSummaries(taskType);
 
   function createSections() {
     const matchingEntries = entryList.getSections({ entries, query }).flatMap(({ items }) => items);
@@ -41,7 +39,7 @@ export function useSearchResults(query: string, includesCodes: boolean) {
       createSection('note', notes),
       createSection('entry', matchingEntries),
       createSection('otpAccount', includesCodes ? filterByTerms(accounts, terms) : []),
-      createSection('task', filterByTerms(sortedTasks, terms)),
+      createSection('task', filterByTerms(tasks, terms)),
     ].filter(({ items }) => items.length > 0);
   }
 

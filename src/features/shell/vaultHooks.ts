@@ -1,4 +1,12 @@
-import { createContext, use, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 
 import type { ServiceClass, UnlockedVault } from '../../core/session/unlockedVault';
 import type { RecordStore } from '../../core/storage/recordStore';
@@ -24,11 +32,20 @@ export function useStoreValue<TValue>(select: (store: RecordStore) => TValue): T
   return useSyncExternalStore(store.subscribe, () => select(store));
 }
 
-/** Unordered, and including trashed records. */
+/** In the order of `type.compareSummaries`, and including trashed records. */
 export function useSummaries<TRecord extends Identified, TSummary extends Identified>(
   type: RecordType<TRecord, TSummary>,
 ) {
   return useStoreValue((store) => store.getSummaries(type));
+}
+
+/** `useSummaries` without the trashed records. */
+export function useActiveSummaries<
+  TRecord extends Identified,
+  TSummary extends Identified & { deletedAt: number | null },
+>(type: RecordType<TRecord, TSummary>) {
+  const summaries = useSummaries(type);
+  return useMemo(() => summaries.filter(({ deletedAt }) => deletedAt === null), [summaries]);
 }
 
 export function useSummary<TRecord extends Identified, TSummary extends Identified>(

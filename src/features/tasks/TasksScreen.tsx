@@ -14,7 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { filterByTerms, parseSearchTerms } from '../../core/search/searchText';
 import { findNextReminder } from '../../core/tasks/reminderPlan';
 import { type TaskSummary, taskType } from '../../core/tasks/task';
-import { groupTasks, sortTasks, TASK_GROUPS } from '../../core/tasks/taskGroups';
+import { groupTasks, TASK_GROUPS } from '../../core/tasks/taskGroups';
 import { Button } from '../../ui/Button';
 import { showMenu } from '../../ui/dialogs';
 import { EmptyState } from '../../ui/EmptyState';
@@ -28,7 +28,7 @@ import { NoSearchResults, WidenSearchRow } from '../search/WidenSearch';
 import { TabHeader } from '../shell/headers';
 import { useErrorReporter } from '../shell/useAction';
 import { useMoveToTrash } from '../shell/useMoveToTrash';
-import { useSummaries } from '../shell/vaultHooks';
+import { useActiveSummaries } from '../shell/vaultHooks';
 import { ReminderBanner } from './ReminderBanner';
 import { openTaskForm } from './taskNavigation';
 import { TaskRow } from './TaskRow';
@@ -102,8 +102,7 @@ function TaskList({ tasks }: { tasks: readonly TaskSummary[] }) {
 
 export function TasksScreen() {
   const { t } = useTranslation();
-  const summaries = useSummaries(taskType);
-  const tasks = useMemo(() => sortTasks(summaries), [summaries]);
+  const tasks = useActiveSummaries(taskType);
   const moveToTrash = useMoveToTrash('task');
   const reportError = useErrorReporter();
 

@@ -1,6 +1,6 @@
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { noteType } from '../../core/notes/note';
@@ -11,7 +11,7 @@ import { SearchField } from '../../ui/SearchField';
 import { SheetContent } from '../../ui/SheetContent';
 import { presentSheet } from '../../ui/sheetStore';
 import { Text } from '../../ui/Text';
-import { useSummaries } from '../shell/vaultHooks';
+import { useActiveSummaries } from '../shell/vaultHooks';
 
 /** The sheet is not virtualized; the search reaches the other notes. */
 const MAX_LISTED_NOTE_COUNT = 30;
@@ -24,14 +24,7 @@ interface NoteChoiceSheetProps {
 function NoteChoiceSheet({ selectedId, onChoose }: NoteChoiceSheetProps) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const summaries = useSummaries(noteType);
-  const notes = useMemo(
-    () =>
-      summaries
-        .filter((note) => note.deletedAt === null)
-        .sort((first, second) => second.updatedAt - first.updatedAt),
-    [summaries],
-  );
+  const notes = useActiveSummaries(noteType);
   const matches = filterByTerms(notes, parseSearchTerms(query));
 
   if (notes.length === 0) return <SheetContent title={t('tasks.linkedNote')} message={t('tasks.noNotes')} />;
