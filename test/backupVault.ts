@@ -104,7 +104,9 @@ export async function readVaultState({ vault, store, ports }) {
 }
 
 /** Resolves to the context of the next launch. */
+/** Destroys the record's row and its copy. */
 export async function damageRecord({ ports }, id) {
+  await executeSql(ports, 'DELETE FROM record_pages');
   await executeSql(ports, 'UPDATE records SET ciphertext = zeroblob(64) WHERE id = ?', [id]);
   return restartTestVault(ports);
 }

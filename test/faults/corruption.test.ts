@@ -85,9 +85,12 @@ const ROW_CORRUPTIONS = [
 ];
 
 describe.each(ROW_CORRUPTIONS)('a record with %s', (_, createStatement) => {
-  async function withDamagedRow(row, operation) {
+  async function withDamagedRow(row, operation, ...otherStatements) {
     const [bitIndex] = fc.sample(bitIndexes, { numRuns: recordRows.indexOf(row) + 1 }).slice(-1);
-    await withUnlockedApp(await createChangedDisk(createStatement(row, bitIndex)), operation);
+    await withUnlockedApp(
+      await createChangedDisk(createStatement(row, bitIndex), ...otherStatements),
+      operation,
+    );
   }
 
   test('is named, and everything else opens', async () => {
@@ -109,12 +112,22 @@ describe.each(ROW_CORRUPTIONS)('a record with %s', (_, createStatement) => {
     }
   });
 
-  test('is named as omitted by a backup', () =>
+  test('is named as omitted by a backup when it has no copy', () =>
     withDamagedRow(
       recordRows.find(({ id }) => id === 'card'),
       async (app) => {
         const { omittedItems } = await exportBackup(app);
         expect(omittedItems).toContainEqual({ type: 'entry', id: 'card', name: 'Everyday card' });
+      },
+      { sql: 'DELETE FROM record_pages' },
+    ));
+
+  test('is repaired from its copy by a new backup and a Merge', () =>
+    withDamagedRow(
+      recordRows.find(({ id }) => id === 'card'),
+      async (app) => {
+        await mergeBackup(app, (await exportBackup(app)).bytes);
+        expect(intactContents.records.entry).toContainEqual(await app.store.getRecord(entryType, 'card'));
       },
     ));
 

@@ -81,7 +81,7 @@ export class SnapshotWriter {
     const writtenIds = new Set<string>();
     let recordTexts: string[] = [];
     let frameLength = 0;
-    for await (const batch of store.scanRecords(type)) {
+    for await (const batch of store.scanCopies(type)) {
       for (const { id, record } of batch) {
         const text = JSON.stringify(record);
         if (!record || text.length > MAX_RECORD_LENGTH) continue;

@@ -141,6 +141,7 @@ export const entryType: RecordType<Entry, EntrySummary> = {
   schema: entrySchema,
   summaryVersion: 4,
   compareSummaries: compareEntries,
+  hasRecordPages: true,
   summarize(entry) {
     const { id, type, title, categoryId, isFavorite, updatedAt, deletedAt } = entry;
     const subtitle = getSubtitle(entry);

@@ -221,6 +221,7 @@ export class VaultSession implements SessionGuards {
     await this.getConnection().executeBatch([
       { sql: 'DELETE FROM records' },
       { sql: 'DELETE FROM index_pages' },
+      { sql: 'DELETE FROM record_pages' },
     ]);
   }
 

@@ -16,6 +16,9 @@ export const MIGRATIONS: readonly Migration[] = [
     {
       sql: 'CREATE TABLE index_pages (type TEXT NOT NULL, page INTEGER NOT NULL, ciphertext BLOB NOT NULL, PRIMARY KEY (type, page))',
     },
+    {
+      sql: 'CREATE TABLE record_pages (type TEXT NOT NULL, page INTEGER NOT NULL, ciphertext BLOB NOT NULL, PRIMARY KEY (type, page))',
+    },
   ],
 ];
 

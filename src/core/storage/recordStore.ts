@@ -6,6 +6,7 @@ import { DamagedRecordError, ignoreDamage, InvalidRecordError, VaultLockedError 
 import { IndexTable } from './indexTable';
 import type { RecordIndex } from './recordIndex';
 import { RecordIndexEditor } from './recordIndexEditor';
+import { parseCurrentCopy, RecordPageChanges, RecordPageTable } from './recordPageTable';
 import { RECORD_BATCH_SIZE, RecordTable, type StoredRecord } from './recordTable';
 import { type Identified, parseRecord, type RecordType } from './recordType';
 import { getRequiredRecord, type RecordReader, Transaction } from './transaction';
@@ -36,6 +37,7 @@ function validateRecord(type: RecordType, record: Identified): Identified {
 export class RecordStore implements RecordReader {
   private readonly records: RecordTable;
   private readonly indexTable: IndexTable;
+  private readonly recordPages: RecordPageTable;
   private readonly indexes = new Map<RecordType, RecordIndex>();
   private readonly listeners = new Set<StoreListener>();
   private readonly writeQueue = new SerialQueue();
@@ -49,6 +51,7 @@ export class RecordStore implements RecordReader {
   ) {
     this.records = new RecordTable(connection, key);
     this.indexTable = new IndexTable(connection, key, this.records);
+    this.recordPages = new RecordPageTable(connection, key);
   }
 
   /** Makes the summaries of `types` available. Must not be awaited inside `transact`. */
@@ -122,6 +125,31 @@ export class RecordStore implements RecordReader {
   }
 
   /**
+   * A faster `scanRecords` that reads a record's copy where it has a current one, and so overlooks damage to
+   * that record's row. Call it inside `transact`, so that no commit changes the pages meanwhile.
+   */
+  async *scanCopies(type: RecordType): AsyncGenerator<StoredRecord<Identified>[]> {
+    if (!type.hasRecordPages) return yield* this.scanRecords(type);
+    const yieldIfDue = createYielder();
+    for (const [pageNumber, { summaries }] of this.getIndex(type).pages) {
+      const copiesById = await this.recordPages.readPage(type, pageNumber);
+      let batch: StoredRecord<Identified>[] = [];
+      for (const summary of summaries) {
+        const { id } = summary;
+        const copy = parseCurrentCopy(type, summary, copiesById.get(id));
+        batch.push({ id, record: copy ?? (await this.findRecord(type, id).catch(ignoreDamage)) });
+        // A record without a copy can be long, so it ends the batch.
+        if (copy && batch.length < RECORD_BATCH_SIZE) continue;
+        yield batch;
+        batch = [];
+        await yieldIfDue();
+      }
+      yield batch;
+      await yieldIfDue();
+    }
+  }
+
+  /**
    * Runs `operation` with exclusive write access, then commits its records and their index pages in one
    * SQL transaction. Awaiting a nested `transact` deadlocks.
    */
@@ -164,10 +192,12 @@ export class RecordStore implements RecordReader {
 
     for (const [type, changes] of changesByType) {
       const editor = new RecordIndexEditor(type, await this.ensureIndex(type));
+      const pageChanges = new RecordPageChanges();
       for (const chunk of splitIntoChunks([...changes], RECORD_BATCH_SIZE)) {
         const pendingStatements = chunk.map(async ([id, record]) => {
           const validRecord = record && validateRecord(type, record);
           editor.setSummary(id, validRecord && type.summarize(validRecord));
+          if (type.hasRecordPages) pageChanges.setRecord(id, validRecord);
           return this.records.createStatement(type, id, validRecord);
         });
         statements.push(...(await Promise.all(pendingStatements)));
@@ -177,6 +207,7 @@ export class RecordStore implements RecordReader {
       }
       const { index, changedPages } = await editor.buildIndex(yieldIfDue);
       statements.push(...(await this.indexTable.createStatements(type, changedPages, yieldIfDue)));
+      statements.push(...(await this.recordPages.createStatements(type, pageChanges, yieldIfDue)));
       nextIndexes.set(type, index);
     }
 

@@ -18,6 +18,8 @@ export interface RecordType<
   summarize(record: TRecord): TSummary;
   /** The order in which the store keeps the summaries. Without it, the order is unspecified. */
   compareSummaries?(first: TSummary, second: TSummary): number;
+  /** Keeps copies in `record_pages`, which suits many small records. Record and summary need `updatedAt`. */
+  hasRecordPages?: boolean;
 }
 
 const compiledSchemas = new WeakMap<RecordType, z.ZodType<Identified>>();
