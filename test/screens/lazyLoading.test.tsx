@@ -18,7 +18,7 @@ const LAZY_MODULES = [
   },
   {
     name: 'the strength dictionary',
-    pathPattern: /@zxcvbn-ts/,
+    pathPattern: /@zxcvbn-ts|passwords\/wordLists\//,
     loadModule: () => import('@zxcvbn-ts/core'),
   },
   {

@@ -6,8 +6,7 @@ const SEPARATORS = { hyphen: '-', space: ' ', period: '.', underscore: '_' };
 
 /** The Electronic Frontier Foundation's 7,776-word list (CC BY 4.0), in the version that zxcvbn-ts ships. */
 export async function loadWordList(): Promise<readonly string[]> {
-  const { dictionary } = await import('@zxcvbn-ts/language-common');
-  return dictionary['diceware-common'];
+  return (await import('../passwords/wordLists/passphrase.json')).default.words;
 }
 
 function capitalizeWord(word: string): string {

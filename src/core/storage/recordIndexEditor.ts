@@ -1,7 +1,7 @@
 import type { YieldIfDue } from '../async/timeSlicing';
 import { getPageNumber, IndexPage, mapById, RecordIndex } from './recordIndex';
 import type { Identified, RecordType } from './recordType';
-import { insertIntoSortedList } from './sortedList';
+import { findInsertionIndex } from './sortedList';
 
 /** Each replacement moves the rest of the list, so for more changes than this a merge of the pages is cheaper. */
 const MAX_REPLACEMENT_COUNT = 50;
@@ -57,7 +57,7 @@ export class RecordIndexEditor {
     for (const [id, summary] of this.changedSummaries) {
       const previousSummary = this.baseIndex.getSummary(id);
       if (previousSummary) summaries.splice(summaries.indexOf(previousSummary), 1);
-      if (summary) insertIntoSortedList(summaries, summary, compare);
+      if (summary) summaries.splice(findInsertionIndex(summaries, summary, compare), 0, summary);
     }
     return summaries;
   }

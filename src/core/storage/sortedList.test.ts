@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createYielder } from '../async/timeSlicing';
-import { insertIntoSortedList, mergeSortedLists } from './sortedList';
+import { findInsertionIndex, mergeSortedLists } from './sortedList';
 
 const compareNumbers = (first, second) => first - second;
 const sortNumbers = (numbers) => [...numbers].sort(compareNumbers);
@@ -11,7 +11,7 @@ test('an insertion agrees with a full sort', () => {
   fc.assert(
     fc.property(sortedListArbitrary, fc.nat(50), (sortedItems, item) => {
       const items = [...sortedItems];
-      insertIntoSortedList(items, item, compareNumbers);
+      items.splice(findInsertionIndex(items, item, compareNumbers), 0, item);
       expect(items).toEqual(sortNumbers([...sortedItems, item]));
     }),
   );
@@ -19,7 +19,7 @@ test('an insertion agrees with a full sort', () => {
 
 test('an insertion compares a logarithmic number of items', () => {
   const compare = jest.fn(compareNumbers);
-  insertIntoSortedList([...Array(1000).keys()], 500.5, compare);
+  findInsertionIndex([...Array(1000).keys()], 500.5, compare);
   expect(compare.mock.calls.length).toBeLessThanOrEqual(10);
 });
 

@@ -9,11 +9,12 @@ export function concatLists<TItem>(lists: readonly (readonly TItem[])[]): TItem[
   return ([] as TItem[]).concat(...lists);
 }
 
-export function insertIntoSortedList<TItem>(
-  sortedItems: TItem[],
+/** The index of the first item that sorts after `item`. */
+export function findInsertionIndex<TItem>(
+  sortedItems: readonly TItem[],
   item: TItem,
   compare: Comparator<TItem>,
-): void {
+): number {
   let startIndex = 0;
   let endIndex = sortedItems.length;
   while (startIndex < endIndex) {
@@ -21,7 +22,7 @@ export function insertIntoSortedList<TItem>(
     if (compare(sortedItems[middleIndex] as TItem, item) <= 0) startIndex = middleIndex + 1;
     else endIndex = middleIndex;
   }
-  sortedItems.splice(startIndex, 0, item);
+  return startIndex;
 }
 
 /** A merge sort from already sorted lists. Unlike `Array.prototype.sort`, it can release the thread. */
