@@ -59,7 +59,7 @@ describe.each(Object.entries(TEXTS_BY_FILE_NAME))('the hidden value of %s', (nam
     expect(search.getExcerpt(notes[0], ['visible'])).toMatch(/visible [\w ]+: [• ]+$/);
   });
 
-  test('is not searchable', () => {
-    expect(search.filterNotes(notes, [SECRET])).toEqual([]);
+  test('is not searchable', async () => {
+    expect(await search.filterNotes(notes, [SECRET])).toEqual([]);
   });
 });

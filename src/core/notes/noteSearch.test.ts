@@ -1,6 +1,7 @@
 import { NOTE_ID, NOTE_PASSWORD } from '../../../test/notes';
 import { createNote, putRecords } from '../../../test/records';
 import { createTestVault } from '../../../test/testVault';
+import { CancelledError } from '../async/cancellation';
 import { parseSearchTerms } from '../search/searchText';
 import { noteType } from './note';
 import { NoteLockService } from './noteLockService';
@@ -18,7 +19,7 @@ const filterNotes = (query) =>
 
 async function findExcerpts(query) {
   await search.loadBodies();
-  return filterNotes(query).map((note) => search.getExcerpt(note, parseSearchTerms(query)));
+  return (await filterNotes(query)).map((note) => search.getExcerpt(note, parseSearchTerms(query)));
 }
 
 async function lockNote() {
@@ -62,11 +63,21 @@ test('stops matching the body as soon as the note is locked', async () => {
   await putNote({ text: 'secret' });
   await search.loadBodies();
   await lockNote();
-  expect(filterNotes('secret')).toEqual([]);
+  expect(await filterNotes('secret')).toEqual([]);
 });
 
 test('matches a locked note by title, without an excerpt', async () => {
   await putNote({ title: 'Codes', text: 'codes 1234' });
   await lockNote();
   expect(await findExcerpts('codes')).toEqual(['']);
+});
+
+test('stops a search that was aborted', async () => {
+  await putNote({ title: 'Lisbon' });
+  const pendingMatches = search.filterNotes(
+    vault.store.getSummaries(noteType),
+    ['lisbon'],
+    AbortSignal.abort(),
+  );
+  await expect(pendingMatches).rejects.toThrow(CancelledError);
 });

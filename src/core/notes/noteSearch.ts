@@ -1,13 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
 import { SerialQueue } from '../async/serialQueue';
-import { createYielder } from '../async/timeSlicing';
+import { createYielder, splitIntoChunks } from '../async/timeSlicing';
 import { findMatchRanges, normalizeText } from '../search/searchText';
 import type { UnlockedVault } from '../session/unlockedVault';
 import { type Note, type NoteSummary, noteType } from './note';
 import { getMaskedText } from './richText';
 
-const PUBLISH_INTERVAL_MS = 150;
+const FIRST_PUBLISH_DELAY_MS = 150;
+const NOTES_PER_YIELD_CHECK = 200;
 const SCAN_CHUNK_LENGTH = 256;
 const EXCERPT_LEAD_LENGTH = 20;
 const EXCERPT_LENGTH = 140;
@@ -71,15 +72,15 @@ export class NoteSearch {
     await this.loadQueue.enqueue(async () => undefined);
   }
 
-  /** Keeps the notes in which every term occurs, in their original order. */
-  filterNotes(notes: readonly NoteSummary[], terms: readonly string[]): readonly NoteSummary[] {
-    return terms.reduce(
-      (matches, term) =>
-        matches.filter(
-          (note) => note.searchText.includes(term) || this.getBody(note)?.searchText.includes(term),
-        ),
-      notes,
-    );
+  /** Keeps the notes in which every term occurs, in their original order. Throws `CancelledError`. */
+  async filterNotes(notes: readonly NoteSummary[], terms: readonly string[], signal?: AbortSignal) {
+    const yieldIfDue = createYielder(signal, this.vault.lockSignal);
+    const matches: NoteSummary[] = [];
+    for (const chunk of splitIntoChunks(notes, NOTES_PER_YIELD_CHECK)) {
+      matches.push(...terms.reduce((candidates, term) => this.filterByTerm(candidates, term), chunk));
+      await yieldIfDue();
+    }
+    return matches;
   }
 
   /** Returns the text around the first match in the body, otherwise the snippet. Empty for a locked note. */
@@ -89,21 +90,29 @@ export class NoteSearch {
     return body && term ? createExcerpt(body.text, findSourceOffset(body, term)) : note.snippet;
   }
 
+  private filterByTerm(notes: readonly NoteSummary[], term: string): NoteSummary[] {
+    return notes.filter(
+      (note) => note.searchText.includes(term) || this.getBody(note)?.searchText.includes(term),
+    );
+  }
+
   private getBody(note: NoteSummary): BodyText | undefined {
     return note.lockMode === 'none' ? this.bodies.get(note.id) : undefined;
   }
 
   private async scanBodies(): Promise<void> {
     const yieldIfDue = createYielder(this.vault.lockSignal);
-    let publishTimeMs = performance.now();
+    const startTimeMs = performance.now();
+    let publishDelayMs = FIRST_PUBLISH_DELAY_MS;
     for await (const batch of this.vault.store.scanRecords(noteType)) {
       for (const { id, record } of batch) {
         await yieldIfDue();
         this.setBody(id, record);
       }
-      if (performance.now() - publishTimeMs < PUBLISH_INTERVAL_MS) continue;
+      if (performance.now() - startTimeMs < publishDelayMs) continue;
       this.state.setState({ isLoaded: false });
-      publishTimeMs = performance.now();
+      // Each publication repeats the search, so doubling the delay keeps their total cost linear.
+      publishDelayMs *= 2;
     }
     this.state.setState({ isLoaded: true });
   }

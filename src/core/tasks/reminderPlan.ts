@@ -1,3 +1,4 @@
+import { createYielder, splitIntoChunks } from '../async/timeSlicing';
 import { compareText } from '../search/searchText';
 import { getNextOccurrence } from './recurrence';
 import { isTaskOpen, type Task, type TaskSummary } from './task';
@@ -7,6 +8,7 @@ const MAX_SCHEDULED_REMINDER_COUNT = 60;
 /** A locked app cannot reschedule, so a repeating task is scheduled this many times ahead. */
 const SCHEDULED_OCCURRENCE_COUNT = 14;
 
+const TASKS_PER_YIELD_CHECK = 500;
 const MINUTE_MS = 60_000;
 const ID_SEPARATOR = '@';
 
@@ -64,8 +66,14 @@ function appendRepeats(firstReminder: Reminder): Reminder[] {
 }
 
 /** Returns the reminders that the OS should hold at `afterMs`, nearest first. */
-export function planReminders(tasks: readonly TaskSummary[], afterMs: number): Reminder[] {
+export async function planReminders(tasks: readonly TaskSummary[], afterMs: number): Promise<Reminder[]> {
+  const yieldIfDue = createYielder();
   // A repeat can be among the nearest only if the first reminder of its task is.
-  const firstReminders = selectNearest(tasks.flatMap((task) => findNextReminder(task, afterMs) ?? []));
+  let firstReminders: Reminder[] = [];
+  for (const chunk of splitIntoChunks(tasks, TASKS_PER_YIELD_CHECK)) {
+    const reminders = chunk.flatMap((task) => findNextReminder(task, afterMs) ?? []);
+    firstReminders = selectNearest([...firstReminders, ...reminders]);
+    await yieldIfDue();
+  }
   return selectNearest(firstReminders.flatMap(appendRepeats));
 }

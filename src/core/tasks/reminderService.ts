@@ -133,7 +133,7 @@ export class ReminderService {
 
     const currentTimeMs = clock.getCurrentTimeMs();
     const isAllowed = permission === 'granted' || permission === 'inexact';
-    const reminders = isAllowed ? planReminders(tasks, currentTimeMs) : [];
+    const reminders = isAllowed ? await planReminders(tasks, currentTimeMs) : [];
     const plannedIds = new Set(reminders.map(({ id }) => id));
     const openTasksById = new Map(tasks.filter(isTaskOpen).map((task) => [task.id, task]));
 

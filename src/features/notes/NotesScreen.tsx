@@ -8,14 +8,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { folderType } from '../../core/notes/folder';
 import { noteType } from '../../core/notes/note';
 import { applyNoteFilter, type NoteFilter } from '../../core/notes/noteFilter';
-import { parseSearchTerms } from '../../core/search/searchText';
 import { Button } from '../../ui/Button';
 import { showMenu } from '../../ui/dialogs';
 import { EmptyState } from '../../ui/EmptyState';
@@ -112,12 +111,10 @@ function NoMatches({
 
 function NoteBrowser() {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
+  const [typedQuery, setTypedQuery] = useState('');
   const [chosenFilter, setFilter] = useState<NoteFilter>({});
   const folders = useSummaries(folderType);
-  const deferredQuery = useDeferredValue(query.trim());
-  const terms = useMemo(() => parseSearchTerms(deferredQuery), [deferredQuery]);
-  const { notes: matches, isLoading, getExcerpt } = useNoteSearch(terms);
+  const { query, terms, notes: matches, isLoading, getExcerpt } = useNoteSearch(typedQuery);
 
   const { filter, notes } = useMemo(() => {
     const folderIds = new Set(folders.map(({ id }) => id));
@@ -139,7 +136,12 @@ function NoteBrowser() {
         )
       }
     >
-      <NoteFilterBar query={query} onChangeQuery={setQuery} filter={filter} onChangeFilter={setFilter} />
+      <NoteFilterBar
+        query={typedQuery}
+        onChangeQuery={setTypedQuery}
+        filter={filter}
+        onChangeFilter={setFilter}
+      />
       {notes.length > 0 ? (
         <NoteGrid
           key={`${filter.folderId}/${filter.color}`}
@@ -148,10 +150,10 @@ function NoteBrowser() {
           getExcerpt={getExcerpt}
           selectedIds={selectedIds}
           onToggleSelection={toggleSelection}
-          header={<WidenSearchRow query={deferredQuery} />}
+          header={<WidenSearchRow query={query} />}
         />
       ) : (
-        <NoMatches query={deferredQuery} isLoading={isLoading} onShowAll={() => setFilter({})} />
+        <NoMatches query={query} isLoading={isLoading} onShowAll={() => setFilter({})} />
       )}
       {!isSelecting && (
         <FloatingButton icon={Plus} label={t('notes.list.create')} onPress={() => createNote(filter)} />

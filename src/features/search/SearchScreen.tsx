@@ -68,7 +68,7 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }) 
     }
   }
 
-  if (terms.length === 0) {
+  if (terms.length === 0 && !isLoading) {
     return (
       <EmptyState
         icon={TextSearch}

@@ -1,10 +1,8 @@
-import { useMemo } from 'react';
-
 import { type EntrySummary, entryType } from '../../core/entries/entry';
 import { EntryList } from '../../core/entries/entryList';
 import type { NoteSummary } from '../../core/notes/note';
 import type { OtpAccountSummary } from '../../core/otp/otpAccount';
-import { filterByTerms, parseSearchTerms } from '../../core/search/searchText';
+import { filterByTerms } from '../../core/search/searchText';
 import { type TaskSummary, taskType } from '../../core/tasks/task';
 import { useActiveAccounts } from '../authenticator/useActiveAccounts';
 import { useNoteSearch } from '../notes/useNoteSearch';
@@ -25,9 +23,9 @@ function createSection<TKind extends SearchResult['kind'], TSummary extends { id
 }
 
 /** Searches all four kinds outside the trash. `sections` holds those with a match, and is empty without terms. */
-export function useSearchResults(query: string, includesCodes: boolean) {
-  const terms = useMemo(() => parseSearchTerms(query), [query]);
-  const { notes, isLoading, getExcerpt } = useNoteSearch(terms);
+export function useSearchResults(typedQuery: string, includesCodes: boolean) {
+  // Every section follows the query that the notes answer, so the results change together.
+  const { query, terms, notes, isLoading, getExcerpt } = useNoteSearch(typedQuery);
   const entryList = useService(EntryList);
   const entries = useSummaries(entryType);
   const accounts = useActiveAccounts();
