@@ -15,7 +15,6 @@ const TRANSFORMED_PACKAGES = [
   'uqr',
   'yaml',
   'pbf',
-  'marked',
   'htmlparser2',
   'domhandler',
   'domutils',

@@ -13,7 +13,7 @@ const LAZY_MODULES = [
   {
     name: 'the importers',
     pathPattern:
-      /core\/import\/(importers|parseFile|keepass\/)|node_modules\/(papaparse|htmlparser2|marked|yaml)\//,
+      /core\/import\/(importers|parseFile|keepass\/)|node_modules\/(papaparse|htmlparser2|markdown-it|yaml)\//,
     loadModule: () => import('papaparse'),
   },
   {

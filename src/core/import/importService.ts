@@ -153,6 +153,7 @@ export class ImportService {
     yieldIfDue: YieldIfDue,
   ): Promise<FileResult> {
     const { parseFile } = await import('./parseFile');
+    await yieldIfDue();
     const { crypto, memoryHardKdf } = this.ports;
     const defaults = { password: null, columnAssignment: null, claimPickedFile: () => null };
     const result = await parseFile(file, { crypto, memoryHardKdf, yieldIfDue, ...defaults, ...input });

@@ -3,7 +3,7 @@ import { parse as parseYaml, stringify as formatYaml } from 'yaml';
 import { NOTE_COLORS } from '../../notes/note';
 import type { ImportedNote } from '../importedItem';
 
-const FRONT_MATTER_PATTERN = /^---[ \t]*\n([^]{0,20000}?)\n(?:---|\.\.\.)[ \t]*(?:\n|$)/;
+const FRONT_MATTER_PATTERN = /^---[ \t]*\n([^]{0,5000}?)\n(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 
 export type NoteProperties = Pick<
   ImportedNote,
@@ -39,7 +39,12 @@ function parseProperty(key: string, value: string): Partial<NoteProperties> | nu
 function parseMapping(yaml: string): [string, unknown][] | null {
   try {
     // The failsafe schema reads every scalar as text, so a title such as 007 keeps its spelling.
-    const value: unknown = parseYaml(yaml, { schema: 'failsafe', logLevel: 'error', maxAliasCount: 0 });
+    const value: unknown = parseYaml(yaml, {
+      schema: 'failsafe',
+      logLevel: 'error',
+      maxAliasCount: 0,
+      prettyErrors: false,
+    });
     return typeof value === 'object' && value !== null && !Array.isArray(value)
       ? Object.entries(value)
       : null;

@@ -44,6 +44,8 @@ export function getMarks({ name, attributes }: MarkupElement, outerMarks: readon
 export class InlineContent {
   private readonly nodes: RichTextNode[] = [];
   private hasPendingSpace = false;
+  /** Kept apart from the last node, because reading a string after each append makes the engine copy it. */
+  private endsWithWord = false;
   /** False while only whitespace was added, which is insignificant between blocks. */
   hasContent = false;
 
@@ -63,8 +65,9 @@ export class InlineContent {
     // The editor's code mark excludes all others.
     const validMarks = marks.some(({ type }) => type === 'code') ? [{ type: 'code' as const }] : [...marks];
     const lastNode = this.nodes.at(-1);
-    const spacedText = this.hasPendingSpace && lastNode?.text?.endsWith(' ') === false ? ` ${text}` : text;
+    const spacedText = this.hasPendingSpace && this.endsWithWord ? ` ${text}` : text;
     this.hasPendingSpace = false;
+    this.endsWithWord = !text.endsWith(' ');
     if (lastNode?.text && JSON.stringify(lastNode.marks ?? []) === JSON.stringify(validMarks)) {
       lastNode.text += spacedText;
     } else {
@@ -78,6 +81,7 @@ export class InlineContent {
 
   addLineBreak(): void {
     this.hasContent = true;
+    this.endsWithWord = false;
     this.nodes.push({ type: 'hardBreak' });
   }
 

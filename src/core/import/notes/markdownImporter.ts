@@ -5,9 +5,7 @@ import type { InputFile } from '../inputFile';
 import { createNote, createTextDocument, createUnsupported } from '../itemBuilders';
 import { parseMarkup } from '../markup';
 import type { ZipEntry } from '../zipEntries';
-import { splitFrontMatter } from './frontMatter';
 import { convertHtml } from './htmlDocument';
-import { convertMarkdownToHtml } from './markdownHtml';
 import { createParagraph, isolateNote, MAX_NOTE_LENGTH, NoteAssembler } from './noteAssembler';
 import { embedHtmlMedia, getFileName, NoteFiles, removeExtension } from './noteFiles';
 
@@ -37,6 +35,12 @@ async function convertNote(
       createNote({ title: fileTitle, folderName, document: createTextDocument(text.replace(/\n$/, '')) }),
     ];
   }
+
+  // These two parsers take longer to load than all other importers together.
+  const { splitFrontMatter } = await import('./frontMatter');
+  await context.yieldIfDue();
+  const { convertMarkdownToHtml } = await import('./markdownHtml');
+  await context.yieldIfDue();
 
   const { properties, otherLines, body } = splitFrontMatter(text);
   const assembler = new NoteAssembler();
