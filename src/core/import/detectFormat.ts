@@ -1,3 +1,4 @@
+import type { YieldIfDue } from '../async/timeSlicing';
 import type { Importer } from './importer';
 import { ImportError } from './importError';
 import { IMPORTERS } from './importers';
@@ -17,9 +18,11 @@ function explainRefusal(file: InputFile): ImportError {
 }
 
 /** Returns the importer for `file`, or throws an `ImportError` that names the cause. */
-export function detectImporter(file: InputFile): Importer {
+export async function detectImporter(file: InputFile, yieldIfDue: YieldIfDue): Promise<Importer> {
   if (file.getText()?.trim() === '') throw new ImportError('empty', 'the file is empty');
-  const importer = IMPORTERS.find((candidate) => candidate.detectFile(file));
-  if (!importer) throw explainRefusal(file);
-  return importer;
+  for (const importer of IMPORTERS) {
+    if (await importer.detectFile(file, yieldIfDue)) return importer;
+    await yieldIfDue();
+  }
+  throw explainRefusal(file);
 }

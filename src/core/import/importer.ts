@@ -2,10 +2,13 @@ import type { z } from 'zod';
 
 import type { YieldIfDue } from '../async/timeSlicing';
 import type { Ports } from '../ports';
+import type { Bytes } from '../ports/crypto';
 import type { ColumnAssignment } from './csv/columns';
 import type { ImportedItem } from './importedItem';
 import { ImportError } from './importError';
 import type { InputFile } from './inputFile';
+import { parseJsonContainer } from './jsonParsing';
+import { decodeText } from './textDecoding';
 
 export type ImportFormat =
   | 'bitwarden-json'
@@ -47,7 +50,7 @@ export interface ImportContext extends Pick<Ports, 'crypto' | 'memoryHardKdf'> {
 export interface Importer {
   format: ImportFormat;
   /** Decides from the name and structure alone. The first importer that returns true reads the file. */
-  detectFile(file: InputFile): boolean;
+  detectFile(file: InputFile, yieldIfDue: YieldIfDue): boolean | Promise<boolean>;
   /**
    * Throws `ImportError` to refuse the file, or `WrongPasswordError`. A record that cannot be read
    * becomes an `unsupported` item instead. Items in the source's trash are omitted.
@@ -58,6 +61,14 @@ export interface Importer {
 export function requirePassword({ password }: ImportContext): string {
   if (password === null) throw new ImportError('passwordRequired', 'the file is encrypted');
   return password;
+}
+
+/** Resolves to undefined unless `plaintext` is a JSON object or array. */
+export function parseDecryptedJson(
+  plaintext: Bytes,
+  { crypto, yieldIfDue }: ImportContext,
+): Promise<unknown> {
+  return parseJsonContainer(decodeText(plaintext, crypto), yieldIfDue);
 }
 
 /** Validates a structure that the whole file depends on. */

@@ -1,38 +1,18 @@
+import type { YieldIfDue } from '../async/timeSlicing';
 import type { ByteCodec, Bytes } from '../ports/crypto';
 import { ImportError } from './importError';
-import { assertWithinLimit } from './limits';
+import { parseJsonContainer } from './jsonParsing';
 import { decodeText } from './textDecoding';
 import { isZipFile, listZipEntries, type ZipEntry } from './zipEntries';
 
-function assertJsonDepth(value: unknown, depth: number): void {
-  if (typeof value !== 'object' || value === null) return;
-  assertWithinLimit('nestingDepth', depth);
-  for (const child of Object.values(value)) assertJsonDepth(child, depth + 1);
-}
-
-function parseJson(text: string | null): unknown {
-  if (text === null || !/^\s*[[{]/.test(text)) return undefined;
-  let value: unknown;
-  try {
-    value = JSON.parse(text);
-  } catch (error) {
-    if (error instanceof RangeError)
-      throw new ImportError('nestingTooDeep', 'JSON.parse exhausted the stack');
-    return undefined;
-  }
-  assertJsonDepth(value, 1);
-  return value;
-}
-
-/** A picked file, a zip entry or a decrypted payload. Each interpretation is computed once, on demand. */
+/** A picked file or a zip entry. Importers receive it after `loadStructure`. */
 export class InputFile {
   /** The last path segment. */
   readonly name: string;
   /** Lower case, without the dot; empty when the name has none. */
   readonly extension: string;
   private text?: string | null;
-  private json?: { value: unknown };
-  private zipEntries?: ZipEntry[];
+  private structure?: { json: unknown; zipEntries: ZipEntry[] };
 
   constructor(
     readonly path: string,
@@ -41,6 +21,15 @@ export class InputFile {
   ) {
     this.name = path.slice(path.lastIndexOf('/') + 1);
     this.extension = /\.([^.]+)$/.exec(this.name)?.[1]?.toLowerCase() ?? '';
+  }
+
+  /** Parses the file as JSON or lists it as a zip archive, once and in slices. Throws `ImportError`. */
+  async loadStructure(yieldIfDue: YieldIfDue): Promise<this> {
+    this.structure ??= {
+      json: await parseJsonContainer(this.getText(), yieldIfDue),
+      zipEntries: isZipFile(this.bytes) ? await listZipEntries(this.bytes, this.codec, yieldIfDue) : [],
+    };
+    return this;
   }
 
   /** Without a byte order mark. Null for binary data and for encodings other than UTF-8 and UTF-16. */
@@ -57,8 +46,7 @@ export class InputFile {
 
   /** Undefined unless the file is a JSON object or array. */
   getJson(): unknown {
-    this.json ??= { value: parseJson(this.getText()) };
-    return this.json.value;
+    return this.getStructure().json;
   }
 
   /** Whether the file is a JSON object with all of `keys`. */
@@ -69,11 +57,15 @@ export class InputFile {
 
   /** Empty unless the file is a zip archive. Directories and operating system files are omitted. */
   getZipEntries(): readonly ZipEntry[] {
-    this.zipEntries ??= isZipFile(this.bytes) ? listZipEntries(this.bytes, this.codec) : [];
-    return this.zipEntries;
+    return this.getStructure().zipEntries;
   }
 
-  openZipEntry(entry: ZipEntry): InputFile {
-    return new InputFile(entry.path, entry.readBytes(), this.codec);
+  async openZipEntry(entry: ZipEntry, yieldIfDue: YieldIfDue): Promise<InputFile> {
+    return new InputFile(entry.path, await entry.readBytes(yieldIfDue), this.codec).loadStructure(yieldIfDue);
+  }
+
+  private getStructure() {
+    if (!this.structure) throw new Error('structure was read before loadStructure');
+    return this.structure;
   }
 }

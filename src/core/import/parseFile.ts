@@ -25,7 +25,8 @@ export type FileResult = ParsedFile | RefusedFile;
 export async function parseFile(file: InputFile, context: ImportContext): Promise<FileResult> {
   let format = null;
   try {
-    const importer = detectImporter(file);
+    await file.loadStructure(context.yieldIfDue);
+    const importer = await detectImporter(file, context.yieldIfDue);
     format = importer.format;
     const items = await importer.readItems(file, context);
     assertWithinLimit('itemCount', items.length);

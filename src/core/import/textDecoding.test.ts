@@ -18,10 +18,12 @@ describe.each([
     expect(decodeText(Buffer.from('café 漢字'), codec)).toBe('café 漢字');
   });
 
-  test('keeps the whole name of a zip entry in a code page', () => {
+  test('keeps the whole name of a zip entry in a code page', async () => {
     const zipText = Buffer.from(createZip({ 'cafX.md': 'text' })).toString('latin1');
     const bytes = new Uint8Array(Buffer.from(zipText.replaceAll('cafX', 'caf\xe9'), 'latin1'));
-    expect(listZipEntries(bytes, codec).map(({ path }) => path)).toEqual(['café.md']);
+    expect((await listZipEntries(bytes, codec, async () => undefined)).map(({ path }) => path)).toEqual([
+      'café.md',
+    ]);
   });
 });
 

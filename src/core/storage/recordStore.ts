@@ -193,16 +193,15 @@ export class RecordStore implements RecordReader {
     for (const [type, changes] of changesByType) {
       const editor = new RecordIndexEditor(type, await this.ensureIndex(type));
       const pageChanges = new RecordPageChanges();
-      for (const chunk of splitIntoChunks([...changes], RECORD_BATCH_SIZE)) {
-        const pendingStatements = chunk.map(async ([id, record]) => {
-          const validRecord = record && validateRecord(type, record);
-          editor.setSummary(id, validRecord && type.summarize(validRecord));
-          if (type.hasRecordPages) pageChanges.setRecord(id, validRecord);
-          return this.records.createStatement(type, id, validRecord);
-        });
-        statements.push(...(await Promise.all(pendingStatements)));
-        encryptedCount += chunk.length;
-        onProgress?.(encryptedCount / changeCount);
+      for (const [id, record] of changes) {
+        const validRecord = record && validateRecord(type, record);
+        editor.setSummary(id, validRecord && type.summarize(validRecord));
+        if (type.hasRecordPages) pageChanges.setRecord(id, validRecord);
+        statements.push(await this.records.createStatement(type, id, validRecord));
+        encryptedCount += 1;
+        if (encryptedCount % RECORD_BATCH_SIZE === 0 || encryptedCount === changeCount) {
+          onProgress?.(encryptedCount / changeCount);
+        }
         await yieldIfDue();
       }
       const { index, changedPages } = await editor.buildIndex(yieldIfDue);

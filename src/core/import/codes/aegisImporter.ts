@@ -5,9 +5,15 @@ import { concatBytes, encodeUtf8 } from '../../crypto/bytes';
 import { WrongPasswordError } from '../../crypto/passwordKeys';
 import type { Bytes } from '../../ports/crypto';
 import { decodeWrappedBase64 } from '../base64';
-import { type ImportContext, type Importer, parseStructure, requirePassword } from '../importer';
+import {
+  type ImportContext,
+  type Importer,
+  parseDecryptedJson,
+  parseStructure,
+  requirePassword,
+} from '../importer';
 import { ImportError } from '../importError';
-import { InputFile } from '../inputFile';
+import type { InputFile } from '../inputFile';
 import { assertMemoryHardKdfCost } from '../limits';
 import { convertAccountRecords } from './accountRecords';
 import { decryptAesGcm } from './aesGcm';
@@ -94,7 +100,7 @@ async function decryptDatabase(file: InputFile, context: ImportContext): Promise
   const ciphertext = concatBytes([decodeWrappedBase64(db, crypto), header.params.tag]);
   const plaintext = await decryptAesGcm(crypto, masterKey, header.params.nonce, ciphertext);
   if (!plaintext) throw new ImportError('damaged', 'db failed authentication');
-  return new InputFile(file.name, plaintext, crypto).getJson();
+  return parseDecryptedJson(plaintext, context);
 }
 
 export const aegisImporter: Importer = {

@@ -3,9 +3,15 @@ import { z } from 'zod';
 import { encodeUtf8 } from '../../crypto/bytes';
 import { WrongPasswordError } from '../../crypto/passwordKeys';
 import type { Bytes } from '../../ports/crypto';
-import { type ImportContext, type Importer, parseStructure, requirePassword } from '../importer';
+import {
+  type ImportContext,
+  type Importer,
+  parseDecryptedJson,
+  parseStructure,
+  requirePassword,
+} from '../importer';
 import { ImportError } from '../importError';
-import { InputFile } from '../inputFile';
+import type { InputFile } from '../inputFile';
 import { IMPORT_LIMITS } from '../limits';
 import { convertAccountRecords } from './accountRecords';
 import { decryptAesGcm } from './aesGcm';
@@ -50,7 +56,7 @@ async function decryptBackup({ name, bytes }: InputFile, context: ImportContext)
     body.slice(NONCE_LENGTH),
   );
   if (!plaintext) throw new WrongPasswordError();
-  return new InputFile(name, plaintext, context.crypto).getJson();
+  return parseDecryptedJson(plaintext, context);
 }
 
 export const andOtpImporter: Importer = {

@@ -3,9 +3,14 @@ import { z } from 'zod';
 import { encodeUtf8 } from '../../crypto/bytes';
 import { WrongPasswordError } from '../../crypto/passwordKeys';
 import { decodeWrappedBase64 } from '../base64';
-import { type ImportContext, type Importer, parseStructure, requirePassword } from '../importer';
+import {
+  type ImportContext,
+  type Importer,
+  parseDecryptedJson,
+  parseStructure,
+  requirePassword,
+} from '../importer';
 import { ImportError } from '../importError';
-import { InputFile } from '../inputFile';
 import { convertAccountRecords } from './accountRecords';
 import { decryptAesGcm } from './aesGcm';
 
@@ -55,7 +60,7 @@ async function decryptServices(servicesEncrypted: string, context: ImportContext
   });
   const plaintext = await decryptAesGcm(crypto, key, nonce, ciphertext);
   if (!plaintext) throw new WrongPasswordError();
-  return new InputFile('services.json', plaintext, crypto).getJson();
+  return parseDecryptedJson(plaintext, context);
 }
 
 export const twoFasImporter: Importer = {

@@ -49,7 +49,7 @@ export function createCsvArchiveImporter(format: ImportFormat, pathPattern: RegE
     async readItems(file, context) {
       const itemLists: ImportedItem[][] = [];
       for (const entry of file.getZipEntries().filter(({ sizeBytes }) => sizeBytes > 0)) {
-        const table = /\.csv$/i.test(entry.path) ? file.openZipEntry(entry) : null;
+        const table = /\.csv$/i.test(entry.path) ? await file.openZipEntry(entry, context.yieldIfDue) : null;
         if (table && getLayout(table)) itemLists.push(await readItems(table, context));
         else itemLists.push([createUnsupported(entry.path, table ? 'invalidRecord' : 'attachment')]);
         await context.yieldIfDue();

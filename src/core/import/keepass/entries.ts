@@ -9,7 +9,7 @@ import type { ImportedItem, UnsupportedReason } from '../importedItem';
 import type { ImportContext } from '../importer';
 import { createCustomField, createLogin, createUnsupported } from '../itemBuilders';
 import { findChildren, findElement, getText, type MarkupElement } from '../markup';
-import { decodeUnsigned } from './byteReader';
+import { decodeUnsigned } from '../byteReader';
 import { isOtpSecretField, readOtpFields } from './otpFields';
 
 const FIELD_NAME_BY_CODE: Record<string, string> = {

@@ -3,7 +3,7 @@ import { hex } from '@scure/base';
 import type { ByteCodec, Bytes } from '../../ports/crypto';
 import { ImportError } from '../importError';
 import { assertMemoryHardKdfCost, assertWithinLimit } from '../limits';
-import { ByteReader, decodeUnsigned, requireField } from './byteReader';
+import { ByteReader, decodeUnsigned, requireField } from '../byteReader';
 import type { KdfParameters } from './keyDerivation';
 
 export const KEEPASS_SIGNATURE = 0x9aa2d903;

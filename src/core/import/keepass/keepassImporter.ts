@@ -2,7 +2,7 @@ import { decodeWrappedBase64 } from '../base64';
 import type { Importer } from '../importer';
 import { ImportError } from '../importError';
 import { findElement, getText, parseMarkup } from '../markup';
-import { decodeUnsigned } from './byteReader';
+import { decodeUnsigned } from '../byteReader';
 import { convertEntries } from './entries';
 import { KEEPASS_SIGNATURE, parseHeader } from './header';
 import { assertChecksum, decryptPayload } from './payload';

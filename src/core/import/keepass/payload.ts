@@ -6,10 +6,11 @@ import { Gunzip } from 'fflate';
 import { concatBytes } from '../../crypto/bytes';
 import { WrongPasswordError } from '../../crypto/passwordKeys';
 import type { Bytes, CryptoPort } from '../../ports/crypto';
+import { ByteReader, decodeUnsigned, requireField } from '../byteReader';
+import { decompressChunks } from '../decompression';
 import type { ImportContext } from '../importer';
 import { ImportError } from '../importError';
 import { assertWithinLimit } from '../limits';
-import { ByteReader, decodeUnsigned, requireField } from './byteReader';
 import { HEADER_FIELDS, type KdbxHeader } from './header';
 import { deriveTransformedKey } from './keyDerivation';
 
@@ -68,18 +69,10 @@ async function decompressBody({ isCompressed }: KdbxHeader, bytes: Bytes, { yiel
   if (!isCompressed) return bytes;
   const chunks: Uint8Array[] = [];
   let sizeBytes = 0;
-  const stream = new Gunzip((chunk) => {
-    chunks.push(chunk);
+  for await (const chunk of decompressChunks(Gunzip, bytes, yieldIfDue)) {
     sizeBytes += chunk.length;
-  });
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_LENGTH) {
-    try {
-      stream.push(bytes.subarray(offset, offset + CHUNK_LENGTH), offset + CHUNK_LENGTH >= bytes.length);
-    } catch {
-      throw new ImportError('damaged', 'the gzip stream is invalid');
-    }
     assertWithinLimit('unzippedSizeBytes', sizeBytes);
-    await yieldIfDue();
+    chunks.push(chunk);
   }
   return concatBytes(chunks);
 }

@@ -154,7 +154,11 @@ export const evernoteImporter: Importer = {
     if (entries.length === 0) return convertNotebook(file, context);
     const notebooks: ImportedItem[][] = [];
     for (const entry of entries) {
-      notebooks.push(await isolateNote(entry.path, () => convertNotebook(file.openZipEntry(entry), context)));
+      notebooks.push(
+        await isolateNote(entry.path, async () =>
+          convertNotebook(await file.openZipEntry(entry, context.yieldIfDue), context),
+        ),
+      );
     }
     return notebooks.flat();
   },

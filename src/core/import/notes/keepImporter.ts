@@ -128,11 +128,13 @@ async function convertNote(
 export const keepImporter: Importer = {
   format: 'google-keep',
 
-  detectFile: (file) =>
-    isKeepNote(file) ||
-    listJsonEntries(file)
-      .slice(0, DETECTION_SAMPLE_SIZE)
-      .some((entry) => entry.sizeBytes <= MAX_NOTE_LENGTH && isKeepNote(file.openZipEntry(entry))),
+  async detectFile(file, yieldIfDue) {
+    for (const entry of listJsonEntries(file).slice(0, DETECTION_SAMPLE_SIZE)) {
+      if (entry.sizeBytes <= MAX_NOTE_LENGTH && isKeepNote(await file.openZipEntry(entry, yieldIfDue)))
+        return true;
+    }
+    return isKeepNote(file);
+  },
 
   async readItems(file, context) {
     const files = new NoteFiles(file, context);
@@ -141,7 +143,7 @@ export const keepImporter: Importer = {
     const items: ImportedItem[] = [];
     for (const entry of listJsonEntries(file)) {
       const noteItems = await isolateNote(removeExtension(getFileName(entry.path)), async () => {
-        const noteFile = file.openZipEntry(entry);
+        const noteFile = await file.openZipEntry(entry, context.yieldIfDue);
         const isOtherData = noteFile.getJson() !== undefined && !isKeepNote(noteFile);
         return isOtherData ? [] : convertNote(noteFile, files, context);
       });

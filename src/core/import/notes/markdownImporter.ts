@@ -72,7 +72,9 @@ export const markdownImporter: Importer = {
     for (const entry of entries.filter(isNoteEntry)) {
       const title = removeExtension(getFileName(entry.path));
       items.push(
-        ...(await isolateNote(title, async () => convertNote(file.openZipEntry(entry), files, context))),
+        ...(await isolateNote(title, async () =>
+          convertNote(await file.openZipEntry(entry, context.yieldIfDue), files, context),
+        )),
       );
       await context.yieldIfDue();
     }

@@ -1,4 +1,4 @@
-import type { Bytes, ByteCodec } from '../../ports/crypto';
+import type { ByteCodec } from '../../ports/crypto';
 import { decodePercentEscapes } from '../../otp/linkSyntax';
 import type { RichTextNode } from '../../notes/richText';
 import { decodeWrappedBase64 } from '../base64';
@@ -26,8 +26,8 @@ function resolvePath(notePath: string, reference: string): string {
   return segments.join('/');
 }
 
-function createNoteFile(path: string, sizeBytes: number, readBytes: () => Bytes): NoteFile {
-  return { sourceId: path, mimeType: getMediaMimeType(path), sizeBytes, readBytes: async () => readBytes() };
+function createNoteFile(path: string, sizeBytes: number, readBytes: NoteFile['readBytes']): NoteFile {
+  return { sourceId: path, mimeType: getMediaMimeType(path), sizeBytes, readBytes };
 }
 
 /** Finds the files that notes refer to, in their zip file or among the files picked with them. */
@@ -60,7 +60,9 @@ export class NoteFiles {
       return createNoteFile(entry.path, entry.sizeBytes, entry.readBytes);
     }
     const pickedFile = this.context.claimPickedFile(getFileName(path));
-    return pickedFile && createNoteFile(pickedFile.name, pickedFile.bytes.length, () => pickedFile.bytes);
+    return (
+      pickedFile && createNoteFile(pickedFile.name, pickedFile.bytes.length, async () => pickedFile.bytes)
+    );
   }
 
   isUsed({ path }: ZipEntry): boolean {

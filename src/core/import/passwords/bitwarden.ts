@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
+import type { YieldIfDue } from '../../async/timeSlicing';
 import { DOCUMENT_TYPES } from '../../entries/entry';
 import type { ImportedItem } from '../importedItem';
-import { type ImportContext, type Importer, parseStructure } from '../importer';
-import { InputFile } from '../inputFile';
+import { type ImportContext, type Importer, parseDecryptedJson, parseStructure } from '../importer';
+import type { InputFile } from '../inputFile';
 import { createUnsupported } from '../itemBuilders';
 import { decryptBitwardenExport } from './bitwardenEncryption';
 import { convertRecord, rejectRecord } from './convertRecord';
@@ -167,23 +168,23 @@ function isBitwardenJson(file: InputFile): boolean {
 }
 
 /** The export with attachments is a zip file that holds the JSON as `data.json`. */
-function openJsonFile(file: InputFile): InputFile {
+async function openJsonFile(file: InputFile, yieldIfDue: YieldIfDue): Promise<InputFile> {
   const entry = file.getZipEntries().find(({ path }) => path === 'data.json');
-  return entry ? file.openZipEntry(entry) : file;
+  return entry ? file.openZipEntry(entry, yieldIfDue) : file;
 }
 
 async function readExport(file: InputFile, context: ImportContext): Promise<unknown> {
   const json = file.getJson();
   if (getNestedValue(json, 'encrypted') !== true) return json;
-  return new InputFile(file.name, await decryptBitwardenExport(json, context), context.crypto).getJson();
+  return parseDecryptedJson(await decryptBitwardenExport(json, context), context);
 }
 
 export const bitwardenImporter: Importer = {
   format: 'bitwarden-json',
-  detectFile: (file) => isBitwardenJson(openJsonFile(file)),
+  detectFile: async (file, yieldIfDue) => isBitwardenJson(await openJsonFile(file, yieldIfDue)),
 
   async readItems(file, context) {
-    const json = await readExport(openJsonFile(file), context);
+    const json = await readExport(await openJsonFile(file, context.yieldIfDue), context);
     const { folders, collections, items } = parseStructure(exportSchema, json);
     const groupNamesById = new Map([...folders, ...collections].map(({ id, name }) => [id, name]));
     const attachments = file

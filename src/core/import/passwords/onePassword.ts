@@ -178,7 +178,7 @@ export const onePasswordImporter: Importer = {
     const dataEntry = findDataEntry(file);
     const { accounts } = parseStructure(
       exportSchema,
-      (dataEntry ? file.openZipEntry(dataEntry) : file).getJson(),
+      (dataEntry ? await file.openZipEntry(dataEntry, yieldIfDue) : file).getJson(),
     );
     const sources = accounts
       .flatMap(({ vaults }) => vaults)

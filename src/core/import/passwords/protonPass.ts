@@ -139,7 +139,7 @@ export const protonPassImporter: Importer = {
 
   async readItems(file, { yieldIfDue }) {
     const dataEntry = findDataEntry(file);
-    const dataFile = dataEntry ? file.openZipEntry(dataEntry) : file;
+    const dataFile = dataEntry ? await file.openZipEntry(dataEntry, yieldIfDue) : file;
     if (isPgpMessage(dataFile)) throw new ImportError('unsupportedEncryption', 'the file is PGP-encrypted');
     const { vaults } = parseStructure(exportSchema, dataFile.getJson());
     const sources = Object.values(vaults).flatMap(({ name, items }) =>

@@ -1,5 +1,5 @@
-import type { Bytes } from '../../ports/crypto';
-import { ImportError } from '../importError';
+import type { Bytes } from '../ports/crypto';
+import { ImportError } from './importError';
 
 /** Reads little-endian values in sequence. Throws `ImportError` at the end of the input. */
 export class ByteReader {
@@ -13,6 +13,11 @@ export class ByteReader {
     }
     this.offset += length;
     return this.bytes.subarray(this.offset - length, this.offset);
+  }
+
+  skipBytes(length: number): this {
+    this.readBytes(length);
+    return this;
   }
 
   readUnsigned(length: number): number {
