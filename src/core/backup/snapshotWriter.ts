@@ -1,4 +1,4 @@
-import { createYielder, type YieldIfDue } from '../async/timeSlicing';
+import { createYielder, splitIntoChunks, type YieldIfDue } from '../async/timeSlicing';
 import { type Attachment, attachmentType } from '../attachments/attachment';
 import { AttachmentFiles } from '../attachments/attachmentFiles';
 import { withFileReader } from '../files/fileAccess';
@@ -6,13 +6,13 @@ import { type Note, noteType, noteVersionType } from '../notes/note';
 import type { FileSystemPort } from '../ports/fileSystem';
 import type { UnlockedVault } from '../session/unlockedVault';
 import { ENTITY_TYPES } from '../storage/entityTypes';
+import { RECORD_BATCH_SIZE } from '../storage/recordTable';
 import type { RecordType } from '../storage/recordType';
 import { collectFileKeys, isFileIntact } from './attachmentIntegrity';
 import { getVaultFingerprint } from './backupStatus';
 import type { FrameWriter } from './frames';
 import { countStoredItems, sumFileSizes } from './itemCounts';
 import { getNamedItem, type NamedItem } from './itemNames';
-import { getStoredIds } from './recordSet';
 
 /** Both count UTF-16 code units, of at most 3 UTF-8 bytes each, so a frame stays below `MAX_JSON_FRAME_LENGTH`. */
 const TARGET_FRAME_LENGTH = 256 * 1024;
@@ -70,10 +70,20 @@ export class SnapshotWriter {
         processedCount += batchSize;
         this.options.onProgress('records', processedCount, totalCount);
       });
-      for (const id of getStoredIds(store, type)) {
-        if (!writtenIds.has(id)) this.omittedItems.push(getNamedItem(store, type, id));
-      }
+      await this.nameOmittedRecords(type, writtenIds);
     }
+  }
+
+  /** Names every record that the vault knows of, damaged or not, and that the backup lacks. */
+  private async nameOmittedRecords(type: RecordType, writtenIds: ReadonlySet<string>): Promise<void> {
+    const { store } = this.vault;
+    const damagedRecords = store.getDamagedRecords().filter((damaged) => damaged.type === type);
+    const omittedIds = new Set<string>();
+    for (const chunk of splitIntoChunks(store.getSummaries(type).concat(damagedRecords), RECORD_BATCH_SIZE)) {
+      for (const { id } of chunk) if (!writtenIds.has(id)) omittedIds.add(id);
+      await this.yieldIfDue();
+    }
+    for (const id of omittedIds) this.omittedItems.push(getNamedItem(store, type, id));
   }
 
   private async writeRecordsOfType(type: RecordType, onBatch: (batchSize: number) => void) {

@@ -75,5 +75,10 @@ export async function planReminders(tasks: readonly TaskSummary[], afterMs: numb
     firstReminders = selectNearest([...firstReminders, ...reminders]);
     await yieldIfDue();
   }
-  return selectNearest(firstReminders.flatMap(appendRepeats));
+  const allReminders: Reminder[] = [];
+  for (const reminder of firstReminders) {
+    allReminders.push(...appendRepeats(reminder));
+    await yieldIfDue();
+  }
+  return selectNearest(allReminders);
 }
