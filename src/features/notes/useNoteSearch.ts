@@ -26,9 +26,11 @@ export function useNoteSearch(typedQuery: string) {
   const hasQuery = trimmedQuery !== '';
   if (!hasQuery && matches) setMatches(null);
 
+  // The title matches render first, because decrypting the bodies would compete with that render.
+  const hasResult = matches !== null;
   useEffect(() => {
-    if (hasQuery) search.loadBodies().catch(reportError);
-  }, [hasQuery, search, reportError]);
+    if (hasResult) search.loadBodies().catch(reportError);
+  }, [hasResult, search, reportError]);
 
   useEffect(() => {
     if (trimmedQuery === '') return;
