@@ -41,6 +41,7 @@ describe('search', () => {
   async function searchEverything(vault, query) {
     await fillField('Search everything', query);
     await act(() => vault.getService(NoteSearch).loadBodies());
+    await waitFor(() => expect(screen.queryByText('Searching notes…')).toBeNull());
   }
 
   function getHighlightedTexts() {
