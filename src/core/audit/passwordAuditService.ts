@@ -10,6 +10,7 @@ import type { Ports } from '../ports';
 import type { Bytes } from '../ports/crypto';
 import type { UnlockedVault } from '../session/unlockedVault';
 import { ignoreDamage, VaultLockedError } from '../storage/errors';
+import { mapById } from '../storage/recordType';
 import { type AuditReport, createAuditReport, findReuse, type Reuse } from './auditReport';
 import { digestKeyType, type EntryAudit, entryAuditType, isAuditCurrent } from './entryAudit';
 import { getExpiryDate } from './expiry';
@@ -132,9 +133,7 @@ export class PasswordAuditService {
 
   /** For loops over every entry, in which `store.getSummary` would hash each id. */
   private getAuditsById(): Map<string, EntryAudit> {
-    const auditsById = new Map<string, EntryAudit>();
-    for (const audit of this.vault.store.getSummaries(entryAuditType)) auditsById.set(audit.id, audit);
-    return auditsById;
+    return mapById(this.vault.store.getSummaries(entryAuditType));
   }
 
   private getPendingEntries(): EntrySummary[] {

@@ -80,7 +80,7 @@ export async function listZipEntries(
       entries.push({
         path,
         sizeBytes: header.sizeBytes,
-        readBytes: (yielder) => readEntry(bytes, header, yielder),
+        readBytes: (yieldDuringRead) => readEntry(bytes, header, yieldDuringRead),
       });
     }
     await yieldIfDue();

@@ -1,5 +1,5 @@
 import type { YieldIfDue } from '../async/timeSlicing';
-import type { Identified, RecordType } from './recordType';
+import { type Identified, mapById, type RecordType } from './recordType';
 import { concatLists, mergeSortedLists } from './sortedList';
 
 const INDEX_PAGE_COUNT = 64;
@@ -9,12 +9,6 @@ export function getPageNumber(id: string): number {
   let hash = 0;
   for (let index = 0; index < id.length; index += 1) hash = (hash * 31 + id.charCodeAt(index)) % 65_521;
   return hash % INDEX_PAGE_COUNT;
-}
-
-export function mapById(summaries: readonly Identified[]): Map<string, Identified> {
-  const summariesById = new Map<string, Identified>();
-  for (const summary of summaries) summariesById.set(summary.id, summary);
-  return summariesById;
 }
 
 export class IndexPage {

@@ -1,6 +1,6 @@
 import type { YieldIfDue } from '../async/timeSlicing';
-import { getPageNumber, IndexPage, mapById, RecordIndex } from './recordIndex';
-import type { Identified, RecordType } from './recordType';
+import { getPageNumber, IndexPage, RecordIndex } from './recordIndex';
+import { type Identified, mapById, type RecordType } from './recordType';
 import { findInsertionIndex } from './sortedList';
 
 /** Each replacement moves the rest of the list, so for more changes than this a merge of the pages is cheaper. */

@@ -2,8 +2,8 @@ import type { YieldIfDue } from '../async/timeSlicing';
 import type { VaultKey } from '../crypto/secretKey';
 import type { SqlConnection, SqlStatement, SqlValue } from '../ports/database';
 import { decryptColumn } from './decryptColumn';
-import { getPageNumber, mapById } from './recordIndex';
-import { type Identified, parseRecord, type RecordType } from './recordType';
+import { getPageNumber } from './recordIndex';
+import { type Identified, mapById, parseRecord, type RecordType } from './recordType';
 
 /** In UTF-16 code units of JSON. A longer record is not copied, because each save rewrites a whole page. */
 const MAX_COPY_LENGTH = 2048;
@@ -20,13 +20,13 @@ export class RecordPageChanges {
   }
 }
 
-type Dated = Identified & { updatedAt?: number };
+type Timestamped = Identified & { updatedAt?: number };
 
 /** Returns null when `copy` is missing, invalid, or from a page that was rolled back to an older state. */
 export function parseCurrentCopy(
   type: RecordType,
-  summary: Dated,
-  copy: Dated | undefined,
+  summary: Timestamped,
+  copy: Timestamped | undefined,
 ): Identified | null {
   return copy && copy.updatedAt === summary.updatedAt ? parseRecord(type, copy) : null;
 }

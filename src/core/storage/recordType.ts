@@ -4,6 +4,12 @@ export interface Identified {
   id: string;
 }
 
+export function mapById<TItem extends Identified>(items: readonly TItem[]): Map<string, TItem> {
+  const itemsById = new Map<string, TItem>();
+  for (const item of items) itemsById.set(item.id, item);
+  return itemsById;
+}
+
 /** Describes one kind of record to the generic store. */
 export interface RecordType<
   TRecord extends Identified = Identified,

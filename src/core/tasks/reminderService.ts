@@ -5,6 +5,7 @@ import { SerialQueue } from '../async/serialQueue';
 import type { Ports } from '../ports';
 import type { LocalNotification, NotificationPermission, NotificationsPort } from '../ports/notifications';
 import type { UnlockedVault } from '../session/unlockedVault';
+import { mapById } from '../storage/recordType';
 import { defineSetting, getSetting, settingType } from '../storage/settings';
 import { findNextReminder, getTaskIdOfReminder, planReminders } from './reminderPlan';
 import { isTaskOpen, type TaskSummary, taskType } from './task';
@@ -135,7 +136,7 @@ export class ReminderService {
     const isAllowed = permission === 'granted' || permission === 'inexact';
     const reminders = isAllowed ? await planReminders(tasks, currentTimeMs) : [];
     const plannedIds = new Set(reminders.map(({ id }) => id));
-    const openTasksById = new Map(tasks.filter(isTaskOpen).map((task) => [task.id, task]));
+    const openTasksById = mapById(tasks.filter(isTaskOpen));
 
     function isAwaitingDelivery(id: string): boolean {
       const task = openTasksById.get(getTaskIdOfReminder(id));

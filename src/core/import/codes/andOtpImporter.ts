@@ -46,7 +46,7 @@ async function deriveKey(bytes: Bytes, context: ImportContext): Promise<{ key: B
   return { key, body: bytes.subarray(NONCE_OFFSET) };
 }
 
-async function decryptBackup({ name, bytes }: InputFile, context: ImportContext): Promise<unknown> {
+async function decryptBackup({ bytes }: InputFile, context: ImportContext): Promise<unknown> {
   if (bytes.length < NONCE_OFFSET + NONCE_LENGTH) throw new ImportError('damaged', 'the backup is truncated');
   const { key, body } = await deriveKey(bytes, context);
   const plaintext = await decryptAesGcm(
